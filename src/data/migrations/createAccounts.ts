@@ -1,0 +1,14 @@
+export const CREATE_ACCOUNTS = `
+  CREATE TABLE accounts (
+    id TEXT PRIMARY KEY,
+    name TEXT NOT NULL,
+    type TEXT NOT NULL,
+    currency TEXT NOT NULL,
+    openingBalanceCents INTEGER NOT NULL,
+    openingDate TEXT NOT NULL,
+    taxTreatment TEXT,
+    isArchived INTEGER NOT NULL,
+    updatedAt INTEGER NOT NULL,
+    changeSequence INTEGER NOT NULL
+  ) STRICT;
+`;

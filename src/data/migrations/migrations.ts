@@ -1,0 +1,15 @@
+import { CREATE_CHANGE_TRACKING } from './createChangeTracking';
+import { CREATE_ACCOUNTS } from './createAccounts';
+import { CREATE_TRANSACTIONS } from './createTransactions';
+
+/**
+ * The migration at index N takes `PRAGMA user_version` from N to N + 1.
+ * Append to this list; never edit or reorder a released migration.
+ *
+ * Tables declare no foreign keys, because sync can deliver a record before the one it references.
+ */
+export const MIGRATIONS: readonly string[] = [
+  CREATE_CHANGE_TRACKING,
+  CREATE_ACCOUNTS,
+  CREATE_TRANSACTIONS,
+];

@@ -1,0 +1,10 @@
+import { transactionSchema, type Transaction } from '@/lib/transactions/transaction';
+
+import type { RecordTable } from '../records/recordTable';
+
+export const transactionTable: RecordTable<Transaction> = {
+  name: 'transactions',
+  schema: transactionSchema,
+  booleanFields: ['isTransfer'],
+  jsonFields: ['tags', 'splits'],
+};

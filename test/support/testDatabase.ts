@@ -1,0 +1,46 @@
+import initSqlJs from 'sql.js';
+
+import type { Database, SqlConnection, SqlValue } from '@/data/database/database';
+import { openDatabase } from '@/data/database/openDatabase';
+import { listRecords } from '@/data/records/readRecords';
+import type { IdentifiedRecord, RecordTable } from '@/data/records/recordTable';
+import { saveRecords } from '@/data/records/writeRecords';
+
+/** Opens an in-memory SQLite database. */
+export async function openTestConnection(): Promise<SqlConnection> {
+  const sqlite = new (await initSqlJs()).Database();
+  return {
+    async executeScript(sql) {
+      sqlite.exec(sql);
+    },
+    async queryRows<Row>(sql: string, parameters: SqlValue[] = []): Promise<Row[]> {
+      const statement = sqlite.prepare(sql, parameters);
+      try {
+        const rows: Row[] = [];
+        while (statement.step()) rows.push(statement.getAsObject() as Row);
+        return rows;
+      } finally {
+        statement.free();
+      }
+    },
+  };
+}
+
+export async function openTestDatabase(): Promise<Database> {
+  return openDatabase(await openTestConnection());
+}
+
+export function seedRecords<Entity extends IdentifiedRecord>(
+  database: Database,
+  table: RecordTable<Entity>,
+  records: Entity[],
+): Promise<void> {
+  return database.runTransaction((writer) => saveRecords(writer, table, records));
+}
+
+export function readRecords<Entity extends IdentifiedRecord>(
+  database: Database,
+  table: RecordTable<Entity>,
+): Promise<Entity[]> {
+  return database.runQuery((reader) => listRecords(reader, table));
+}
