@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { formatTypedDecimal, parseTypedDecimal } from './typedNumber';
+import { formatTypedDecimal, parseTypedDecimal, removeStaleGrouping } from './typedNumber';
 
 test.each([
   ['1200', '1200'],
@@ -46,4 +46,12 @@ test('parses every formatted amount back to its value', () => {
     },
   );
   fc.assert(property, { seed: 1 });
+});
+
+test('removes group separators after a digit of a formatted amount is deleted', () => {
+  expect(removeStaleGrouping('450,000', '450,00', '.')).toBe('45000');
+});
+
+test('keeps the separators of text that replaces a formatted amount', () => {
+  expect(removeStaleGrouping('1,200', '6,50', '.')).toBe('6,50');
 });

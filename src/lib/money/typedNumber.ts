@@ -5,6 +5,7 @@ import { groupDigits } from './formatMoney';
 export type DecimalSeparator = '.' | ',';
 
 const MAXIMUM_TEXT_LENGTH = 40;
+const GROUP_SEPARATORS: Record<DecimalSeparator, string> = { '.': ',', ',': ' ' };
 const TYPED_NUMBER_PATTERN = /^([-−+]?) ?[$€£¥]? ?([-−]?)([\d., ]+?) ?[%€]?$/;
 const MAGNITUDE_PATTERNS: Record<DecimalSeparator, RegExp> = {
   '.': /^(\d*|[1-9]\d{0,2}(?:[, ]\d{3})+)(?:\.(\d*))?$/,
@@ -44,10 +45,31 @@ export function formatTypedDecimal(
   { isGrouped = false, minimumFractionDigitCount = 0 } = {},
 ): string {
   const [integerPart, fractionPart] = new Big(value).toFixed().split('.');
-  const groupSeparator = decimalSeparator === '.' ? ',' : ' ';
   const integerText = isGrouped
-    ? groupDigits(integerPart).replaceAll(',', groupSeparator)
+    ? groupDigits(integerPart).replaceAll(',', GROUP_SEPARATORS[decimalSeparator])
     : integerPart;
   if (fractionPart === undefined) return integerText;
   return integerText + decimalSeparator + fractionPart.padEnd(minimumFractionDigitCount, '0');
+}
+
+/**
+ * Removes the group separators of `formattedText` from `editedText` when one character was inserted
+ * or deleted, which misaligns them: `1,200` with its last digit deleted becomes `120`.
+ */
+export function removeStaleGrouping(
+  formattedText: string,
+  editedText: string,
+  decimalSeparator: DecimalSeparator,
+): string {
+  const [shorterText, longerText] = [formattedText, editedText].sort(
+    (left, right) => left.length - right.length,
+  );
+  const isOneCharacterEdit = [...longerText].some(
+    (_, index) => longerText.slice(0, index) + longerText.slice(index + 1) === shorterText,
+  );
+  const groupSeparator = GROUP_SEPARATORS[decimalSeparator];
+  const wasGrouped =
+    formattedText.includes(groupSeparator) &&
+    parseTypedDecimal(formattedText, decimalSeparator) !== null;
+  return isOneCharacterEdit && wasGrouped ? editedText.replaceAll(groupSeparator, '') : editedText;
 }

@@ -1,0 +1,52 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { MAXIMUM_FONT_SCALE, TEXT_STYLES } from '@/constants/typography';
+
+import { AppText, type AppTextProps } from './AppText';
+import { estimateTextWidth } from './estimateTextWidth';
+
+interface FigureTextProps extends Pick<AppTextProps, 'variant' | 'color' | 'align'> {
+  /** A muted unit after the figure, such as `/mo`. */
+  suffix?: string;
+  children: string;
+}
+
+/** A formatted figure that shrinks to fit on one line. Its parent must have a definite width. */
+export function FigureText({
+  variant = 'amount',
+  suffix = '',
+  children,
+  ...textProps
+}: FigureTextProps): ReactElement {
+  const [width, setWidth] = useState(0);
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAXIMUM_FONT_SCALE);
+  const textWidth = estimateTextWidth(children, variant) + estimateTextWidth(suffix, 'body');
+  const scale = width > 0 ? Math.min(1, width / (textWidth * fontScale)) : 1;
+
+  return (
+    <View style={styles.container} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+      <AppText
+        {...textProps}
+        variant={variant}
+        style={{ fontSize: TEXT_STYLES[variant].fontSize * scale }}
+      >
+        {children}
+        {suffix !== '' && (
+          <AppText
+            color="textMuted"
+            style={{
+              fontSize: 13 * scale,
+              lineHeight: TEXT_STYLES[variant].lineHeight,
+              letterSpacing: 0,
+            }}
+          >
+            {` ${suffix}`}
+          </AppText>
+        )}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ container: { alignSelf: 'stretch' } });

@@ -1,0 +1,110 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+
+import { MAXIMUM_FONT_SCALE, TEXT_STYLES, type TextVariant } from '@/constants/typography';
+import { useTheme } from '@/hooks/app/useTheme';
+import type { FieldBinding } from '@/hooks/forms/useSchemaForm';
+
+import { AppText } from './AppText';
+import { FieldFrame, type FieldLabelProps } from './FieldFrame';
+
+export interface TextFieldProps
+  extends
+    FieldBinding<string>,
+    FieldLabelProps,
+    Pick<
+      TextInputProps,
+      | 'autoCapitalize'
+      | 'autoCorrect'
+      | 'autoFocus'
+      | 'keyboardType'
+      | 'maxLength'
+      | 'multiline'
+      | 'onSubmitEditing'
+      | 'placeholder'
+      | 'secureTextEntry'
+      | 'selectTextOnFocus'
+    > {
+  prefix?: string;
+  suffix?: string;
+  textVariant?: TextVariant;
+  onFocus?: () => void;
+}
+
+export function TextField(props: TextFieldProps): ReactElement {
+  const {
+    label,
+    hint,
+    error,
+    prefix,
+    suffix,
+    textVariant = 'rowTitle',
+    onChange,
+    onFocus,
+    onBlur,
+    ...inputProps
+  } = props;
+  const { colors, colorScheme } = useTheme();
+  const inputRef = useRef<TextInput>(null);
+  const [isFocused, setIsFocused] = useState(false);
+  const { fontFamily } = TEXT_STYLES[textVariant];
+
+  return (
+    <FieldFrame
+      accessible={false}
+      tabIndex={-1}
+      label={label}
+      hint={hint}
+      error={error}
+      isActive={isFocused}
+      onPress={() => inputRef.current?.focus()}
+    >
+      <View style={styles.value}>
+        {prefix ? (
+          <AppText variant={textVariant} style={styles.prefix}>
+            {prefix}
+          </AppText>
+        ) : null}
+        <TextInput
+          {...inputProps}
+          ref={inputRef}
+          aria-label={label}
+          keyboardAppearance={colorScheme}
+          maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+          placeholderTextColor={colors.textMuted}
+          returnKeyType={inputProps.multiline ? 'default' : 'done'}
+          onChangeText={onChange}
+          onFocus={() => {
+            setIsFocused(true);
+            onFocus?.();
+          }}
+          onBlur={() => {
+            setIsFocused(false);
+            onBlur?.();
+          }}
+          style={[styles.input, { fontFamily, color: colors.textPrimary }]}
+        />
+      </View>
+      {suffix ? (
+        <AppText variant="caption" style={styles.suffix}>
+          {suffix}
+        </AppText>
+      ) : null}
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  prefix: { flexShrink: 0, fontSize: 16 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 24,
+    padding: 0,
+    fontSize: 16,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  suffix: { flexShrink: 0 },
+});
