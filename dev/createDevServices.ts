@@ -1,0 +1,19 @@
+import { Platform } from 'react-native';
+
+import { openDeviceDatabase } from '@/services/database/openDeviceDatabase';
+import type { DeviceServices, Services } from '@/services/services';
+
+/** Each side imports libraries that throw on the other, so both imports are dynamic. */
+async function loadDeviceServices(): Promise<DeviceServices> {
+  if (Platform.OS === 'web') {
+    return (await import('./preview/createPreviewServices')).createPreviewServices();
+  }
+  return (await import('@/services/createDeviceServices')).createDeviceServices();
+}
+
+export async function createDevServices(): Promise<Services> {
+  return {
+    ...(await loadDeviceServices()),
+    database: await openDeviceDatabase(),
+  };
+}

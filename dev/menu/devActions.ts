@@ -1,0 +1,14 @@
+import type { Services } from '@/services/services';
+
+import { loadSampleHousehold } from '../sampleData/loadSampleHousehold';
+import { TRIAL_ACTIONS } from './trialActions';
+
+export interface DevAction {
+  label: string;
+  runAction(services: Services): unknown;
+}
+
+export const DEV_ACTIONS_BY_SECTION: Record<string, DevAction[]> = {
+  Data: [{ label: 'Load sample household', runAction: loadSampleHousehold }],
+  Trial: TRIAL_ACTIONS,
+};

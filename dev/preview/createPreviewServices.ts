@@ -1,0 +1,17 @@
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
+import canvasKitAsset from 'canvaskit-wasm/bin/full/canvaskit.wasm';
+import { Asset } from 'expo-asset';
+
+import type { DeviceServices } from '@/services/services';
+
+import { TextDatePicker } from '../fakes/TextDatePicker';
+import { downloadFileSharer } from './downloadFileSharer';
+
+/** Loads Skia for the browser, and returns stand-ins for the phone's features. */
+export async function createPreviewServices(): Promise<DeviceServices> {
+  await LoadSkiaWeb({ locateFile: () => Asset.fromModule(canvasKitAsset).uri });
+  return {
+    DatePicker: TextDatePicker,
+    fileSharer: downloadFileSharer,
+  };
+}

@@ -1,0 +1,18 @@
+import type { SqlWriter } from '@/data/database/database';
+import { getToday } from '@/hooks/app/useToday';
+import type { CalendarDate } from '@/lib/dates/calendarDate';
+import type { Services } from '@/services/services';
+
+import { saveSampleAccounts } from './accounts';
+
+/** Each step saves records with fixed ids, so loading twice adds no duplicates. */
+const SAMPLE_STEPS: ((writer: SqlWriter, today: CalendarDate) => Promise<void>)[] = [
+  // A step can read what the steps before it saved.
+  saveSampleAccounts,
+];
+
+export function loadSampleHousehold({ database }: Services): Promise<void> {
+  return database.runTransaction(async (writer) => {
+    for (const runStep of SAMPLE_STEPS) await runStep(writer, getToday());
+  });
+}

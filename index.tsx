@@ -1,0 +1,6 @@
+import { registerRootComponent } from 'expo';
+
+import { AppRoot } from '@/AppRoot';
+import { createReleaseServices } from '@/services/createReleaseServices';
+
+registerRootComponent(() => <AppRoot createServices={createReleaseServices} />);

@@ -1,0 +1,4 @@
+/** Runs the coordinators that keep working on every screen. */
+export function BackgroundTasks(): null {
+  return null;
+}

@@ -1,0 +1,8 @@
+import type { Services } from '@/services/services';
+import { useSettingsStore } from '@/stores/settingsStore';
+
+/** Loads what the first screen needs. It runs behind the splash screen. */
+export async function initializeApp(services: Services): Promise<Services> {
+  await useSettingsStore.persist.rehydrate();
+  return services;
+}
