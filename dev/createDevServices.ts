@@ -3,6 +3,8 @@ import { Platform } from 'react-native';
 import { openDeviceDatabase } from '@/services/database/openDeviceDatabase';
 import type { DeviceServices, Services } from '@/services/services';
 
+import { devConnectivity } from './devConnectivity';
+
 /** Each side imports libraries that throw on the other, so both imports are dynamic. */
 async function loadDeviceServices(): Promise<DeviceServices> {
   if (Platform.OS === 'web') {
@@ -14,6 +16,7 @@ async function loadDeviceServices(): Promise<DeviceServices> {
 export async function createDevServices(): Promise<Services> {
   return {
     ...(await loadDeviceServices()),
+    connectivity: devConnectivity,
     database: await openDeviceDatabase(),
   };
 }

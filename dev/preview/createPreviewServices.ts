@@ -4,14 +4,18 @@ import { Asset } from 'expo-asset';
 
 import type { DeviceServices } from '@/services/services';
 
+import { devConnectivity } from '../devConnectivity';
 import { TextDatePicker } from '../fakes/TextDatePicker';
+import { openBrowserImageStore } from './browserImageStore';
 import { downloadFileSharer } from './downloadFileSharer';
 
 /** Loads Skia for the browser, and returns stand-ins for the phone's features. */
 export async function createPreviewServices(): Promise<DeviceServices> {
   await LoadSkiaWeb({ locateFile: () => Asset.fromModule(canvasKitAsset).uri });
   return {
+    connectivity: devConnectivity,
     DatePicker: TextDatePicker,
     fileSharer: downloadFileSharer,
+    imageStore: await openBrowserImageStore(),
   };
 }

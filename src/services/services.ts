@@ -1,12 +1,16 @@
 import type { Database } from '@/data/database/database';
 
+import type { Connectivity } from './connectivity/connectivity';
 import type { DatePicker } from './datePicker/datePicker';
 import type { FileSharer } from './fileSharer/fileSharer';
+import type { ImageStore } from './images/imageStore';
 
 /** Features of the phone that the browser preview and tests replace with stand-ins. */
 export interface DeviceServices {
+  connectivity: Connectivity;
   DatePicker: DatePicker;
   fileSharer: FileSharer;
+  imageStore: ImageStore;
 }
 
 /** Everything that an entry point hands to the app. */

@@ -17,6 +17,8 @@ export interface RecordTable<Entity extends IdentifiedRecord = IdentifiedRecord>
   booleanFields?: readonly string[];
   /** Fields stored as JSON text: arrays and objects. */
   jsonFields?: readonly string[];
+  /** Fields that hold an `ImageStore` name or `null`. Sync and export include those images. */
+  imageFields?: readonly string[];
 }
 
 export type SqlRow = Record<string, SqlValue>;
