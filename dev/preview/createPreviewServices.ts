@@ -7,6 +7,7 @@ import type { DeviceServices } from '@/services/services';
 import { devConnectivity } from '../devConnectivity';
 import { TextDatePicker } from '../fakes/TextDatePicker';
 import { openBrowserImageStore } from './browserImageStore';
+import { browserFilePicker } from './browserFilePicker';
 import { downloadFileSharer } from './downloadFileSharer';
 
 /** Loads Skia for the browser, and returns stand-ins for the phone's features. */
@@ -15,6 +16,7 @@ export async function createPreviewServices(): Promise<DeviceServices> {
   return {
     connectivity: devConnectivity,
     DatePicker: TextDatePicker,
+    filePicker: browserFilePicker,
     fileSharer: downloadFileSharer,
     imageStore: await openBrowserImageStore(),
   };

@@ -1,5 +1,6 @@
 import { nativeConnectivity } from './connectivity/nativeConnectivity';
 import { NativeDatePicker } from './datePicker/NativeDatePicker';
+import { nativeFilePicker } from './filePicker/nativeFilePicker';
 import { nativeFileSharer } from './fileSharer/nativeFileSharer';
 import { createNativeImageStore } from './images/nativeImageStore';
 import type { DeviceServices } from './services';
@@ -8,6 +9,7 @@ export function createDeviceServices(): DeviceServices {
   return {
     connectivity: nativeConnectivity,
     DatePicker: NativeDatePicker,
+    filePicker: nativeFilePicker,
     fileSharer: nativeFileSharer,
     imageStore: createNativeImageStore(),
   };

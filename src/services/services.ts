@@ -2,6 +2,7 @@ import type { Database } from '@/data/database/database';
 
 import type { Connectivity } from './connectivity/connectivity';
 import type { DatePicker } from './datePicker/datePicker';
+import type { FilePicker } from './filePicker/filePicker';
 import type { FileSharer } from './fileSharer/fileSharer';
 import type { ImageStore } from './images/imageStore';
 
@@ -9,6 +10,7 @@ import type { ImageStore } from './images/imageStore';
 export interface DeviceServices {
   connectivity: Connectivity;
   DatePicker: DatePicker;
+  filePicker: FilePicker;
   fileSharer: FileSharer;
   imageStore: ImageStore;
 }

@@ -1,5 +1,6 @@
 import type { Services } from '@/services/services';
 import { createFakeConnectivity } from '@dev/fakes/fakeConnectivity';
+import { createFakeFilePicker } from '@dev/fakes/fakeFilePicker';
 import { TextDatePicker } from '@dev/fakes/TextDatePicker';
 
 import { createMemoryImageStore } from './memoryImageStore';
@@ -10,6 +11,7 @@ export async function createTestServices(): Promise<Services> {
     connectivity: createFakeConnectivity(),
     database: await openTestDatabase(),
     DatePicker: TextDatePicker,
+    filePicker: createFakeFilePicker(),
     fileSharer: { shareFile: jest.fn() },
     imageStore: createMemoryImageStore(),
   };

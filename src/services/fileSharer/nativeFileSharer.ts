@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+import { runWithLockSuspended } from '../app-lock/lockSuspension';
 import type { FileSharer } from './fileSharer';
 
 export const nativeFileSharer: FileSharer = {
@@ -14,6 +15,6 @@ export const nativeFileSharer: FileSharer = {
     const file = new File(directory, fileName);
     file.create();
     file.write(contents);
-    await shareAsync(file.uri, { mimeType });
+    await runWithLockSuspended(() => shareAsync(file.uri, { mimeType }));
   },
 };
