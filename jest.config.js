@@ -1,10 +1,18 @@
 const { moduleNameMapper, transform, transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 /** Packages that ship only ES modules or TypeScript, beyond those that jest-expo lists. */
-const UNTRANSPILED_PACKAGES = ['@shopify', 'd3-', 'internmap'];
+const UNTRANSPILED_PACKAGES = ['@shopify', 'd3-', 'internmap', '@exodus/bytes', 'pdfjs-dist'];
+
+const SCRIPT_PATTERN = '\\.[jt]sx?$';
+const [babelTransformer, babelOptions] = transform[SCRIPT_PATTERN];
+const dynamicImportPlugin = require.resolve('./scripts/babel/convertDynamicImport');
 
 const sharedOptions = {
-  transform: { ...transform, '\\.mjs$': transform['\\.[jt]sx?$'] },
+  transform: {
+    ...transform,
+    [SCRIPT_PATTERN]: [babelTransformer, { ...babelOptions, plugins: [dynamicImportPlugin] }],
+    '\\.mjs$': [babelTransformer, babelOptions],
+  },
   modulePathIgnorePatterns: ['<rootDir>/dist/', '<rootDir>/dev/dist/'],
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
     pattern.replace('.pnpm|', `.pnpm|${UNTRANSPILED_PACKAGES.join('|')}|`),
