@@ -11,4 +11,22 @@ export const CREATE_ACCOUNTS = `
     updatedAt INTEGER NOT NULL,
     changeSequence INTEGER NOT NULL
   ) STRICT;
+
+  CREATE TABLE balanceCheckpoints (
+    id TEXT PRIMARY KEY,
+    accountId TEXT NOT NULL,
+    date TEXT NOT NULL,
+    balanceCents INTEGER NOT NULL,
+    updatedAt INTEGER NOT NULL,
+    changeSequence INTEGER NOT NULL
+  ) STRICT;
+
+  CREATE TABLE exchangeRates (
+    id TEXT PRIMARY KEY,
+    baseCurrency TEXT NOT NULL,
+    quoteCurrency TEXT NOT NULL,
+    rate TEXT NOT NULL,
+    updatedAt INTEGER NOT NULL,
+    changeSequence INTEGER NOT NULL
+  ) STRICT;
 `;

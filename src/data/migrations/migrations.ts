@@ -1,5 +1,6 @@
 import { CREATE_CHANGE_TRACKING } from './createChangeTracking';
 import { CREATE_ACCOUNTS } from './createAccounts';
+import { CREATE_HOLDINGS } from './createHoldings';
 import { CREATE_TRANSACTIONS } from './createTransactions';
 
 /**
@@ -11,5 +12,6 @@ import { CREATE_TRANSACTIONS } from './createTransactions';
 export const MIGRATIONS: readonly string[] = [
   CREATE_CHANGE_TRACKING,
   CREATE_ACCOUNTS,
+  CREATE_HOLDINGS,
   CREATE_TRANSACTIONS,
 ];

@@ -1,5 +1,9 @@
 import { accountTable } from '../accounts/accountTable';
+import { balanceCheckpointTable } from '../accounts/balanceCheckpointTable';
 import { categoryTable } from '../categories/categoryTable';
+import { exchangeRateTable } from '../currencies/exchangeRateTable';
+import { holdingTable } from '../holdings/holdingTable';
+import { holdingSnapshotTable } from '../net-worth/holdingSnapshotTable';
 import { transactionTable } from '../transactions/transactionTable';
 import type { RecordTable } from './recordTable';
 
@@ -7,6 +11,10 @@ import type { RecordTable } from './recordTable';
 export const RECORD_TABLES: readonly RecordTable[] = [
   // Referenced tables come before the tables that reference them.
   accountTable,
+  balanceCheckpointTable,
+  exchangeRateTable,
+  holdingTable,
+  holdingSnapshotTable,
   categoryTable,
   transactionTable,
 ];

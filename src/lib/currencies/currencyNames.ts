@@ -1,0 +1,48 @@
+/** The selectable currencies, by ISO 4217 code. Hermes has no `Intl.DisplayNames`. */
+export const CURRENCY_NAMES: Record<string, string> = {
+  USD: 'US dollar',
+  ARS: 'Argentine peso',
+  AUD: 'Australian dollar',
+  BRL: 'Brazilian real',
+  GBP: 'British pound',
+  CAD: 'Canadian dollar',
+  CLP: 'Chilean peso',
+  CNY: 'Chinese yuan',
+  COP: 'Colombian peso',
+  CRC: 'Costa Rican colón',
+  CZK: 'Czech koruna',
+  DKK: 'Danish krone',
+  EUR: 'Euro',
+  HKD: 'Hong Kong dollar',
+  HUF: 'Hungarian forint',
+  INR: 'Indian rupee',
+  IDR: 'Indonesian rupiah',
+  ILS: 'Israeli shekel',
+  JPY: 'Japanese yen',
+  MYR: 'Malaysian ringgit',
+  MXN: 'Mexican peso',
+  TWD: 'New Taiwan dollar',
+  NZD: 'New Zealand dollar',
+  NGN: 'Nigerian naira',
+  NOK: 'Norwegian krone',
+  PKR: 'Pakistani rupee',
+  PHP: 'Philippine peso',
+  PLN: 'Polish złoty',
+  RON: 'Romanian leu',
+  SAR: 'Saudi riyal',
+  SGD: 'Singapore dollar',
+  ZAR: 'South African rand',
+  KRW: 'South Korean won',
+  SEK: 'Swedish krona',
+  CHF: 'Swiss franc',
+  THB: 'Thai baht',
+  TRY: 'Turkish lira',
+  AED: 'UAE dirham',
+  UAH: 'Ukrainian hryvnia',
+  VND: 'Vietnamese dong',
+};
+
+/** Formats `EUR` as `Euro (EUR)`, and a code without a name as itself. */
+export function formatCurrencyName(currency: string): string {
+  return currency in CURRENCY_NAMES ? `${CURRENCY_NAMES[currency]} (${currency})` : currency;
+}
