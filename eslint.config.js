@@ -90,4 +90,14 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    // Code in a worklet runtime has no block scoping, and captures values where it is declared.
+    files: ['src/lib/tax/*.ts', 'src/lib/retirement/{analysis,engine}/*.ts'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-loop-func': 'error',
+      '@typescript-eslint/no-shadow': 'error',
+      '@typescript-eslint/no-use-before-define': 'error',
+    },
+  },
 ]);
