@@ -1,6 +1,7 @@
 import { CREATE_CHANGE_TRACKING } from './createChangeTracking';
 import { CREATE_ACCOUNTS } from './createAccounts';
 import { CREATE_HOLDINGS } from './createHoldings';
+import { CREATE_RETIREMENT_PLANS } from './createRetirementPlans';
 import { CREATE_TRANSACTIONS } from './createTransactions';
 
 /**
@@ -11,6 +12,7 @@ import { CREATE_TRANSACTIONS } from './createTransactions';
  */
 export const MIGRATIONS: readonly string[] = [
   CREATE_CHANGE_TRACKING,
+  CREATE_RETIREMENT_PLANS,
   CREATE_ACCOUNTS,
   CREATE_HOLDINGS,
   CREATE_TRANSACTIONS,

@@ -4,12 +4,17 @@ import { categoryTable } from '../categories/categoryTable';
 import { exchangeRateTable } from '../currencies/exchangeRateTable';
 import { holdingTable } from '../holdings/holdingTable';
 import { holdingSnapshotTable } from '../net-worth/holdingSnapshotTable';
+import { planTable } from '../retirement/planTable';
 import { transactionTable } from '../transactions/transactionTable';
+import { plannedYearTable, withdrawalTable } from '../withdrawals/withdrawalTables';
 import type { RecordTable } from './recordTable';
 
 /** Every table that syncs and that the export archive contains. */
 export const RECORD_TABLES: readonly RecordTable[] = [
   // Referenced tables come before the tables that reference them.
+  planTable,
+  plannedYearTable,
+  withdrawalTable,
   accountTable,
   balanceCheckpointTable,
   exchangeRateTable,
