@@ -3,7 +3,9 @@ import { Platform } from 'react-native';
 import { openDeviceDatabase } from '@/services/database/openDeviceDatabase';
 import type { DeviceServices, Services } from '@/services/services';
 
+import { devBilling } from './devBilling';
 import { devConnectivity } from './devConnectivity';
+import { FAKE_BUILD_SETTINGS } from './fakes/fakeBuildSettings';
 
 /** Each side imports libraries that throw on the other, so both imports are dynamic. */
 async function loadDeviceServices(): Promise<DeviceServices> {
@@ -16,6 +18,8 @@ async function loadDeviceServices(): Promise<DeviceServices> {
 export async function createDevServices(): Promise<Services> {
   return {
     ...(await loadDeviceServices()),
+    billing: devBilling,
+    buildSettings: FAKE_BUILD_SETTINGS,
     connectivity: devConnectivity,
     database: await openDeviceDatabase(),
   };

@@ -1,8 +1,10 @@
 import type { Services } from '@/services/services';
+import { loadAppLock } from '@/stores/appLockStore';
 import { useSettingsStore } from '@/stores/settingsStore';
 
 /** Loads what the first screen needs. It runs behind the splash screen. */
 export async function initializeApp(services: Services): Promise<Services> {
   await useSettingsStore.persist.rehydrate();
+  await loadAppLock(services.deviceLock);
   return services;
 }

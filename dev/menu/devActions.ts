@@ -1,6 +1,8 @@
 import type { Services } from '@/services/services';
 
 import { loadSampleHousehold } from '../sampleData/loadSampleHousehold';
+import { APP_LOCK_ACTIONS } from './appLockActions';
+import { BILLING_ACTIONS } from './billingActions';
 import { TRIAL_ACTIONS } from './trialActions';
 
 export interface DevAction {
@@ -11,4 +13,6 @@ export interface DevAction {
 export const DEV_ACTIONS_BY_SECTION: Record<string, DevAction[]> = {
   Data: [{ label: 'Load sample household', runAction: loadSampleHousehold }],
   Trial: TRIAL_ACTIONS,
+  Store: BILLING_ACTIONS,
+  'App lock': APP_LOCK_ACTIONS,
 };

@@ -9,6 +9,7 @@ import { TextDatePicker } from '../fakes/TextDatePicker';
 import { openBrowserImageStore } from './browserImageStore';
 import { browserFilePicker } from './browserFilePicker';
 import { downloadFileSharer } from './downloadFileSharer';
+import { previewDeviceLock } from './previewDeviceLock';
 
 /** Loads Skia for the browser, and returns stand-ins for the phone's features. */
 export async function createPreviewServices(): Promise<DeviceServices> {
@@ -16,6 +17,7 @@ export async function createPreviewServices(): Promise<DeviceServices> {
   return {
     connectivity: devConnectivity,
     DatePicker: TextDatePicker,
+    deviceLock: previewDeviceLock,
     filePicker: browserFilePicker,
     fileSharer: downloadFileSharer,
     imageStore: await openBrowserImageStore(),

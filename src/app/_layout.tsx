@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { AppLockGate } from '@/components/app-lock/AppLockGate';
 import { BackgroundTasks } from '@/components/app/BackgroundTasks';
 import { QueryProvider } from '@/components/app/QueryProvider';
 import { RootNavigator } from '@/components/app/RootNavigator';
@@ -16,10 +17,12 @@ export default function RootLayout(): ReactElement {
     <GestureHandlerRootView>
       <KeyboardProvider>
         <QueryProvider>
-          <OverlayHost>
-            <RootNavigator />
-          </OverlayHost>
-          <Snackbar />
+          <AppLockGate>
+            <OverlayHost>
+              <RootNavigator />
+            </OverlayHost>
+            <Snackbar />
+          </AppLockGate>
           <BackgroundTasks />
         </QueryProvider>
       </KeyboardProvider>

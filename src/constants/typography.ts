@@ -6,11 +6,13 @@ const TABULAR: Pick<TextStyle, 'fontVariant'> = { fontVariant: ['tabular-nums'] 
 
 /** Words are Plus Jakarta Sans and figures are Inter. The family selects the weight. */
 export const TEXT_STYLES = {
+  display: { fontFamily: 'JakartaExtraBold', fontSize: 36, lineHeight: 42, letterSpacing: -1.2 },
   largeTitle: { fontFamily: 'JakartaExtraBold', fontSize: 32, lineHeight: 38, letterSpacing: -1 },
   title: { fontFamily: 'JakartaExtraBold', fontSize: 22, lineHeight: 28, letterSpacing: -0.3 },
   headline: { fontFamily: 'JakartaBold', fontSize: 16, lineHeight: 22 },
   rowTitle: { fontFamily: 'JakartaSemiBold', fontSize: 15, lineHeight: 20 },
   button: { fontFamily: 'JakartaBold', fontSize: 15, lineHeight: 20 },
+  bodyLarge: { fontFamily: 'JakartaMedium', fontSize: 16, lineHeight: 24 },
   body: { fontFamily: 'JakartaMedium', fontSize: 14, lineHeight: 20 },
   label: { fontFamily: 'JakartaSemiBold', fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: 'JakartaMedium', fontSize: 12, lineHeight: 16 },

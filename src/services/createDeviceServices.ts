@@ -1,3 +1,4 @@
+import { nativeDeviceLock } from './app-lock/nativeDeviceLock';
 import { nativeConnectivity } from './connectivity/nativeConnectivity';
 import { NativeDatePicker } from './datePicker/NativeDatePicker';
 import { nativeFilePicker } from './filePicker/nativeFilePicker';
@@ -9,6 +10,7 @@ export function createDeviceServices(): DeviceServices {
   return {
     connectivity: nativeConnectivity,
     DatePicker: NativeDatePicker,
+    deviceLock: nativeDeviceLock,
     filePicker: nativeFilePicker,
     fileSharer: nativeFileSharer,
     imageStore: createNativeImageStore(),

@@ -1,10 +1,14 @@
+import { createReleaseBilling } from './billing/createReleaseBilling';
 import { createDeviceServices } from './createDeviceServices';
 import { openDeviceDatabase } from './database/openDeviceDatabase';
 import type { Services } from './services';
+import { readBuildSettings } from './settings/buildSettings';
 
 export async function createReleaseServices(): Promise<Services> {
   return {
     ...createDeviceServices(),
+    billing: createReleaseBilling(),
+    buildSettings: readBuildSettings(),
     database: await openDeviceDatabase(),
   };
 }

@@ -1,15 +1,19 @@
 import type { Database } from '@/data/database/database';
 
+import type { DeviceLock } from './app-lock/deviceLock';
+import type { Billing } from './billing/billing';
 import type { Connectivity } from './connectivity/connectivity';
 import type { DatePicker } from './datePicker/datePicker';
 import type { FilePicker } from './filePicker/filePicker';
 import type { FileSharer } from './fileSharer/fileSharer';
 import type { ImageStore } from './images/imageStore';
+import type { BuildSettings } from './settings/buildSettings';
 
 /** Features of the phone that the browser preview and tests replace with stand-ins. */
 export interface DeviceServices {
   connectivity: Connectivity;
   DatePicker: DatePicker;
+  deviceLock: DeviceLock;
   filePicker: FilePicker;
   fileSharer: FileSharer;
   imageStore: ImageStore;
@@ -17,5 +21,7 @@ export interface DeviceServices {
 
 /** Everything that an entry point hands to the app. */
 export interface Services extends DeviceServices {
+  billing: Billing;
+  buildSettings: BuildSettings;
   database: Database;
 }

@@ -9,6 +9,8 @@ export interface Settings {
   trialStart: CalendarDate | null;
   /** The result of the last successful store query. */
   subscriptionActive: boolean;
+  /** Epoch milliseconds, for display only. */
+  subscriptionExpiresAt: number | null;
   reminderDays: number;
   theme: 'system' | 'dark' | 'light';
   homeCurrency: string;
@@ -17,6 +19,7 @@ export interface Settings {
 const DEFAULT_SETTINGS: Settings = {
   trialStart: null,
   subscriptionActive: false,
+  subscriptionExpiresAt: null,
   reminderDays: 30,
   theme: 'system',
   homeCurrency: 'USD',

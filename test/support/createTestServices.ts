@@ -1,5 +1,8 @@
 import type { Services } from '@/services/services';
+import { createFakeBilling } from '@dev/fakes/fakeBilling';
+import { FAKE_BUILD_SETTINGS } from '@dev/fakes/fakeBuildSettings';
 import { createFakeConnectivity } from '@dev/fakes/fakeConnectivity';
+import { createFakeDeviceLock } from '@dev/fakes/fakeDeviceLock';
 import { createFakeFilePicker } from '@dev/fakes/fakeFilePicker';
 import { TextDatePicker } from '@dev/fakes/TextDatePicker';
 
@@ -8,9 +11,12 @@ import { openTestDatabase } from './testDatabase';
 
 export async function createTestServices(): Promise<Services> {
   return {
+    billing: createFakeBilling(),
+    buildSettings: FAKE_BUILD_SETTINGS,
     connectivity: createFakeConnectivity(),
     database: await openTestDatabase(),
     DatePicker: TextDatePicker,
+    deviceLock: createFakeDeviceLock(),
     filePicker: createFakeFilePicker(),
     fileSharer: { shareFile: jest.fn() },
     imageStore: createMemoryImageStore(),

@@ -1,0 +1,4 @@
+import { createFakeDeviceLock } from '../fakes/fakeDeviceLock';
+
+/** The browser preview's biometrics. The dev menu sets their result. */
+export const previewDeviceLock = createFakeDeviceLock();

@@ -1,0 +1,10 @@
+/** Settles as `promise` does, or rejects after `timeoutMs`. The underlying work is not cancelled. */
+export function rejectAfterTimeout<Value>(
+  promise: Promise<Value>,
+  timeoutMs: number,
+): Promise<Value> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error(`no response in ${timeoutMs} ms`)), timeoutMs);
+    promise.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
