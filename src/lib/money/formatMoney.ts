@@ -16,7 +16,8 @@ const COMPACT_UNITS = [
   { divisor: 1e3, suffix: 'k' },
 ];
 
-const symbolByCurrency = new Map<string, string>();
+/** Constructing an `Intl.NumberFormat` is slow on Hermes, so symbols are cached. */
+const symbolByCurrency = new Map([['USD', '$']]);
 
 /** Returns the prefix of an amount in `currency`, such as `$`, `CA$` or `CHF `. */
 export function getCurrencySymbol(currency: string): string {
