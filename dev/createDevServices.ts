@@ -4,6 +4,7 @@ import { openDeviceDatabase } from '@/services/database/openDeviceDatabase';
 import type { DeviceServices, Services } from '@/services/services';
 
 import { devBilling } from './devBilling';
+import { devCloudStore } from './devCloudStore';
 import { devConnectivity } from './devConnectivity';
 import { FAKE_BUILD_SETTINGS } from './fakes/fakeBuildSettings';
 
@@ -20,6 +21,7 @@ export async function createDevServices(): Promise<Services> {
     ...(await loadDeviceServices()),
     billing: devBilling,
     buildSettings: FAKE_BUILD_SETTINGS,
+    cloudStore: devCloudStore,
     connectivity: devConnectivity,
     database: await openDeviceDatabase(),
   };

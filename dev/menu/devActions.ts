@@ -3,6 +3,8 @@ import type { Services } from '@/services/services';
 import { loadSampleHousehold } from '../sampleData/loadSampleHousehold';
 import { APP_LOCK_ACTIONS } from './appLockActions';
 import { BILLING_ACTIONS } from './billingActions';
+import { CLOUD_ACTIONS } from './cloudActions';
+import { NETWORK_ACTIONS } from './networkActions';
 import { TRIAL_ACTIONS } from './trialActions';
 
 export interface DevAction {
@@ -12,6 +14,8 @@ export interface DevAction {
 
 export const DEV_ACTIONS_BY_SECTION: Record<string, DevAction[]> = {
   Data: [{ label: 'Load sample household', runAction: loadSampleHousehold }],
+  Network: NETWORK_ACTIONS,
+  Cloud: CLOUD_ACTIONS,
   Trial: TRIAL_ACTIONS,
   Store: BILLING_ACTIONS,
   'App lock': APP_LOCK_ACTIONS,

@@ -1,4 +1,5 @@
 import { createReleaseBilling } from './billing/createReleaseBilling';
+import { createUnavailableCloudStore } from './cloud/unavailableCloudStore';
 import { createDeviceServices } from './createDeviceServices';
 import { openDeviceDatabase } from './database/openDeviceDatabase';
 import type { Services } from './services';
@@ -9,6 +10,7 @@ export async function createReleaseServices(): Promise<Services> {
     ...createDeviceServices(),
     billing: createReleaseBilling(),
     buildSettings: readBuildSettings(),
+    cloudStore: createUnavailableCloudStore('iCloud'),
     database: await openDeviceDatabase(),
   };
 }

@@ -2,6 +2,7 @@ import type { Database } from '@/data/database/database';
 
 import type { DeviceLock } from './app-lock/deviceLock';
 import type { Billing } from './billing/billing';
+import type { CloudStore } from './cloud/cloudStore';
 import type { Connectivity } from './connectivity/connectivity';
 import type { DatePicker } from './datePicker/datePicker';
 import type { FilePicker } from './filePicker/filePicker';
@@ -23,5 +24,6 @@ export interface DeviceServices {
 export interface Services extends DeviceServices {
   billing: Billing;
   buildSettings: BuildSettings;
+  cloudStore: CloudStore;
   database: Database;
 }

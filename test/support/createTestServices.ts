@@ -1,6 +1,7 @@
 import type { Services } from '@/services/services';
 import { createFakeBilling } from '@dev/fakes/fakeBilling';
 import { FAKE_BUILD_SETTINGS } from '@dev/fakes/fakeBuildSettings';
+import { createFakeCloudStore } from '@dev/fakes/cloud/fakeCloudStore';
 import { createFakeConnectivity } from '@dev/fakes/fakeConnectivity';
 import { createFakeDeviceLock } from '@dev/fakes/fakeDeviceLock';
 import { createFakeFilePicker } from '@dev/fakes/fakeFilePicker';
@@ -13,6 +14,7 @@ export async function createTestServices(): Promise<Services> {
   return {
     billing: createFakeBilling(),
     buildSettings: FAKE_BUILD_SETTINGS,
+    cloudStore: createFakeCloudStore(),
     connectivity: createFakeConnectivity(),
     database: await openTestDatabase(),
     DatePicker: TextDatePicker,

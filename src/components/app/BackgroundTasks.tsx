@@ -1,7 +1,9 @@
 import { useSubscriptionRefresh } from '@/hooks/subscription/useSubscriptionRefresh';
+import { useBackgroundSync } from '@/hooks/sync/useBackgroundSync';
 
 /** Runs the coordinators that keep working on every screen. */
 export function BackgroundTasks(): null {
   useSubscriptionRefresh();
+  useBackgroundSync();
   return null;
 }

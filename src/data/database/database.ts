@@ -1,3 +1,5 @@
+import { createTaskQueue } from '@/lib/tasks/taskQueue';
+
 export type SqlValue = string | number | null;
 
 export interface SqlReader {
@@ -47,13 +49,7 @@ export async function runInTransaction<Result>(
 
 export function createDatabase(connection: SqlConnection): Database {
   const listeners = new Set<ChangeListener>();
-  let lastTask: Promise<unknown> = Promise.resolve();
-
-  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = lastTask.then(task);
-    lastTask = result.catch(() => undefined);
-    return result;
-  }
+  const enqueueTask = createTaskQueue();
 
   return {
     runQuery: (read) => enqueueTask(() => read(connection)),

@@ -1,5 +1,6 @@
 import { CREATE_CHANGE_TRACKING } from './createChangeTracking';
 import { CREATE_ACCOUNTS } from './createAccounts';
+import { CREATE_HELD_RECORDS } from './createHeldRecords';
 import { CREATE_HOLDINGS } from './createHoldings';
 import { CREATE_RETIREMENT_PLANS } from './createRetirementPlans';
 import { CREATE_TRANSACTIONS } from './createTransactions';
@@ -16,4 +17,5 @@ export const MIGRATIONS: readonly string[] = [
   CREATE_ACCOUNTS,
   CREATE_HOLDINGS,
   CREATE_TRANSACTIONS,
+  CREATE_HELD_RECORDS,
 ];

@@ -4,7 +4,7 @@ import { findRecord } from './readRecords';
 import { listFieldNames, type IdentifiedRecord, type RecordTable } from './recordTable';
 
 /** Reserves `count` consecutive change sequence numbers and returns the first. */
-async function reserveChangeSequences(writer: SqlWriter, count: number): Promise<number> {
+export async function reserveChangeSequences(writer: SqlWriter, count: number): Promise<number> {
   const [{ lastSequence }] = await writer.queryRows<{ lastSequence: number }>(
     'UPDATE changeCounter SET lastSequence = lastSequence + ? RETURNING lastSequence',
     [count],
