@@ -1,3 +1,4 @@
+import { insertDefaultCategories } from '@/data/categories/categoryWrites';
 import type { Services } from '@/services/services';
 import { loadAppLock } from '@/stores/appLockStore';
 import { useSettingsStore } from '@/stores/settingsStore';
@@ -6,5 +7,6 @@ import { useSettingsStore } from '@/stores/settingsStore';
 export async function initializeApp(services: Services): Promise<Services> {
   await useSettingsStore.persist.rehydrate();
   await loadAppLock(services.deviceLock);
+  await services.database.runTransaction(insertDefaultCategories);
   return services;
 }

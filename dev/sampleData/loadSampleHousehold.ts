@@ -4,11 +4,13 @@ import type { CalendarDate } from '@/lib/dates/calendarDate';
 import type { Services } from '@/services/services';
 
 import { saveSampleAccounts } from './accounts';
+import { saveSampleTransactions } from './transactions';
 
 /** Each step saves records with fixed ids, so loading twice adds no duplicates. */
 const SAMPLE_STEPS: ((writer: SqlWriter, today: CalendarDate) => Promise<void>)[] = [
   // A step can read what the steps before it saved.
   saveSampleAccounts,
+  saveSampleTransactions,
 ];
 
 export function loadSampleHousehold({ database }: Services): Promise<void> {

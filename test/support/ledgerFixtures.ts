@@ -1,5 +1,5 @@
 import type { Account } from '@/lib/accounts/account';
-import type { Transaction } from '@/lib/transactions/transaction';
+import { createTransaction, type Transaction } from '@/lib/transactions/transaction';
 
 export function buildAccount(overrides: Partial<Account> = {}): Account {
   return {
@@ -16,21 +16,13 @@ export function buildAccount(overrides: Partial<Account> = {}): Account {
 }
 
 export function buildTransaction(overrides: Partial<Transaction> = {}): Transaction {
-  return {
+  return createTransaction({
     id: 'transaction-1',
     accountId: 'account-1',
     date: '2027-03-10',
-    postedDate: null,
     amountCents: -1_000,
     payee: 'Corner Market',
     rawPayee: 'CORNER MARKET',
-    categoryId: null,
-    tags: [],
-    note: '',
-    importBatchId: null,
-    fitId: null,
-    isTransfer: false,
-    splits: null,
     ...overrides,
-  };
+  });
 }

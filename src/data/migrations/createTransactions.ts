@@ -22,11 +22,35 @@ export const CREATE_TRANSACTIONS = `
     importBatchId TEXT,
     fitId TEXT,
     isTransfer INTEGER NOT NULL,
+    transferPeerId TEXT,
+    isDuplicateDismissed INTEGER NOT NULL,
     splits TEXT,
+    updatedAt INTEGER NOT NULL,
+    changeSequence INTEGER NOT NULL,
+    searchText TEXT AS (lower(
+      payee || ' ' || rawPayee || ' ' || note || ' ' || replace(trim(tags, '[]"'), '","', ' ')
+    )),
+    hasNonAsciiText INTEGER AS (length(searchText) < octet_length(searchText))
+  ) STRICT;
+  -- The trailing columns let a total or a search run without reading the table.
+  CREATE INDEX transactionsByAccount ON transactions (
+    accountId, date, amountCents, splits, isTransfer, categoryId, tags, hasNonAsciiText, searchText
+  );
+  CREATE INDEX splitTransactionsByAccount ON transactions (accountId, date) WHERE splits IS NOT NULL;
+  CREATE INDEX transactionsByAmount ON transactions (amountCents, unixepoch(date), accountId);
+  CREATE INDEX transactionsByImportBatch ON transactions (importBatchId);
+  CREATE INDEX transactionsByDate ON transactions (date);
+  CREATE INDEX transactionsByChangeSequence ON transactions (changeSequence);
+
+  CREATE TABLE merchantRules (
+    id TEXT PRIMARY KEY,
+    pattern TEXT NOT NULL,
+    categoryId TEXT,
+    tags TEXT NOT NULL,
+    payee TEXT,
     updatedAt INTEGER NOT NULL,
     changeSequence INTEGER NOT NULL
   ) STRICT;
-  CREATE INDEX transactionsByAccount ON transactions (accountId, date, amountCents);
-  CREATE INDEX transactionsByDate ON transactions (date);
-  CREATE INDEX transactionsByChangeSequence ON transactions (changeSequence);
+
+  CREATE TABLE merchantRuleHits (ruleId TEXT PRIMARY KEY, hitCount INTEGER NOT NULL) STRICT;
 `;

@@ -3,6 +3,7 @@ import { balanceCheckpointTable } from '../accounts/balanceCheckpointTable';
 import { categoryTable } from '../categories/categoryTable';
 import { exchangeRateTable } from '../currencies/exchangeRateTable';
 import { holdingTable } from '../holdings/holdingTable';
+import { merchantRuleTable } from '../merchants/merchantRuleTable';
 import { holdingSnapshotTable } from '../net-worth/holdingSnapshotTable';
 import { planTable } from '../retirement/planTable';
 import { transactionTable } from '../transactions/transactionTable';
@@ -22,4 +23,5 @@ export const RECORD_TABLES: readonly RecordTable[] = [
   holdingSnapshotTable,
   categoryTable,
   transactionTable,
+  merchantRuleTable,
 ];

@@ -5,6 +5,6 @@ import type { RecordTable } from '../records/recordTable';
 export const transactionTable: RecordTable<Transaction> = {
   name: 'transactions',
   schema: transactionSchema,
-  booleanFields: ['isTransfer'],
+  booleanFields: ['isTransfer', 'isDuplicateDismissed'],
   jsonFields: ['tags', 'splits'],
 };
