@@ -67,6 +67,20 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['src/{app,components,hooks,stores}/**/*.{ts,tsx}'],
+    ignores: [...TEST_FILES, 'src/hooks/database/useGuardedWrite.ts'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Identifier[name="runTransaction"]',
+          message:
+            'A user write goes through useGuardedWrite, which checks the trial. An automatic write belongs in services/.',
+        },
+      ],
+    },
+  },
+  {
     files: ['src/lib/**/*.ts'],
     ignores: TEST_FILES,
     rules: {
