@@ -13,8 +13,13 @@ export interface StatementAmount {
 
 const MAXIMUM_TEXT_LENGTH = 40;
 const AMOUNT_PATTERN = /^([^\d.,]*)([\d.,](?:[\d.,'’\s]*\d)?)\.?(\D*)$/;
-const CURRENCY_PATTERN =
-  /\s|(?:US|CA|AU|NZ|MX|HK|[CARS])?\$|[€£¥₹₩₪\uFFFD]|USD|CAD|EUR|GBP|AUD|NZD|CHF|JPY|CNY|INR|MXN|BRL|SEK|NOK|DKK|PLN|CZK|HUF|SGD|HKD|ZAR|KR\.?|ZŁ/g;
+export const CURRENCY_CODE_SOURCE =
+  'USD|CAD|EUR|GBP|AUD|NZD|CHF|JPY|CNY|INR|MXN|BRL|SEK|NOK|DKK|PLN|CZK|HUF|SGD|HKD|ZAR';
+/** U+FFFD is a currency symbol of a Windows-1252 file that was decoded as UTF-8. */
+const CURRENCY_PATTERN = new RegExp(
+  `\\s|(?:US|CA|AU|NZ|MX|HK|[CARS])?\\$|[€£¥₹₩₪\uFFFD]|${CURRENCY_CODE_SOURCE}|KR\\.?|ZŁ`,
+  'g',
+);
 const MAGNITUDE_PATTERNS: Record<DecimalSeparator, RegExp> = {
   '.': /^(\d*|[1-9]\d{0,2}(?:,\d\d)*(?:[,'’\s]\d{3})+)(?:\.(\d+))?$/,
   ',': /^(\d*|[1-9]\d{0,2}(?:[.'’\s]\d{3})+)(?:,(\d+))?$/,

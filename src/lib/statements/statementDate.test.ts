@@ -40,6 +40,10 @@ test('proposes month-first when both orders fit', () => {
   });
 });
 
+test('proposes day-first when both orders fit dates with points', () => {
+  expect(detectDateOrder(['05.12.2025'])).toEqual({ dateOrder: 'dayFirst', isAmbiguous: true });
+});
+
 test('finds no ambiguity in ISO dates', () => {
   expect(detectDateOrder(['2026-01-02']).isAmbiguous).toBe(false);
 });

@@ -112,7 +112,7 @@ export function isDateText(text: string): boolean {
  * Selects the order that parses the most of `texts`, each of which starts with a date.
  *
  * Among equal orders, the one that gives the fewest distinct years wins, which locates a two-digit
- * year. A remaining tie is ambiguous, and month-first is proposed.
+ * year. A remaining tie is ambiguous, and month-first is proposed, or day-first for `01.02.2026`.
  */
 export function detectDateOrder(texts: readonly string[]): {
   dateOrder: DateOrder;
@@ -132,9 +132,10 @@ export function detectDateOrder(texts: readonly string[]): {
     return { dateOrder, matchCount, score, serializedDates: JSON.stringify(matches) };
   });
   const [monthFirst, dayFirst, yearFirst] = readings;
+  const hasPoints = distinctTexts.some((text) => /\..*\./.test(text));
+  const candidates = hasPoints ? [dayFirst, monthFirst] : [monthFirst, dayFirst];
   // Two-digit years seldom come first, so that order competes only where month-first fails.
-  const candidates =
-    yearFirst.matchCount > monthFirst.matchCount ? readings : [monthFirst, dayFirst];
+  if (yearFirst.matchCount > monthFirst.matchCount) candidates.push(yearFirst);
   const best = greatest(candidates, ({ score }) => score) ?? monthFirst;
   const isAmbiguous = candidates.some(
     ({ score, serializedDates }) =>

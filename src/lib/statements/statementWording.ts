@@ -1,4 +1,4 @@
-import type { Sign } from './statementAmount';
+import { CURRENCY_CODE_SOURCE, type Sign } from './statementAmount';
 import { MONTH_NAME_SOURCE } from './statementDate';
 
 /** `carried` is a balance brought or carried forward, at the start or at a page break. */
@@ -6,8 +6,8 @@ export type BalanceKind = 'start' | 'end' | 'carried';
 
 const MAXIMUM_LABEL_LENGTH = 80;
 const LABEL_FILLER_PATTERN = new RegExp(
-  `\\b(?:${MONTH_NAME_SOURCE}|(?:your|the|on|as|of|at|for|from|is|account|ledger|cash|total|period)\\b)|[^a-z]`,
-  'g',
+  `\\b(?:${MONTH_NAME_SOURCE}|(?:${CURRENCY_CODE_SOURCE}|your|the|in|on|as|of|at|for|from|is|account|ledger|cash|total|period|month|s)\\b)|[^a-z]`,
+  'gi',
 );
 /** Each pattern matches a label without its spaces, dates and filler words. */
 const BALANCE_LABEL_PATTERNS: [BalanceKind, RegExp][] = [

@@ -41,8 +41,8 @@ const HEADER_PATTERNS = {
   originalDescription: [/^original (?:description|statement)$|^full description$/],
   action: [/^(?:action|activity|trans code)$/],
   payee: [
-    /^(?:payee|merchant|vendor|counter ?party|beneficiary)(?: name)?$|^name$/,
-    /^(?:payee|auftraggeber|empfanger|beguenstigter|begunstigter|naam|partner nev)\b/,
+    /^(?:payee|merchant|vendor|counter ?party|beneficiary|partner)(?: name)?$|^name$/,
+    /^(?:payee|auftraggeber|(?:zahlungs)?empfanger|beguenstigter|begunstigter|naam|partner nev)\b/,
   ],
   description: [
     /^(?:transaction )?desc(?:ription)?$/,

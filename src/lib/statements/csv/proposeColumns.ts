@@ -117,8 +117,10 @@ export function proposeColumns(table: CsvTable): {
   const values = headers.map((_, index) => rows.map((cells) => cells[index]).filter(Boolean));
   const samples = { headers, values, rows };
 
-  const namedDateColumn = findColumn(samples, 'date');
-  const date = namedDateColumn ?? findColumnsByContent(samples, isDateText).at(0) ?? null;
+  const namedDateColumns = findHeaderColumns(headers, 'date');
+  const dateColumns = findColumnsByContent(samples, isDateText);
+  const namedDateColumn = namedDateColumns.find((index) => dateColumns.includes(index)) ?? null;
+  const date = namedDateColumn ?? dateColumns.at(0) ?? findColumn(samples, 'date');
   const namedPayeeColumns = findPayeeColumnsByHeader(samples);
   const payeeColumns =
     namedPayeeColumns.length > 0 ? namedPayeeColumns : findPayeeColumnsByContent(samples);
@@ -146,6 +148,8 @@ export function proposeColumns(table: CsvTable): {
     currency: findColumn(samples, 'currency'),
   };
   const isAmbiguous =
-    namedDateColumn === null || namedMoneyColumns === null || namedPayeeColumns.length === 0;
+    !namedDateColumns.includes(date ?? -1) ||
+    namedMoneyColumns === null ||
+    namedPayeeColumns.length === 0;
   return { columns, payeeColumns, isAmbiguous };
 }

@@ -1,5 +1,5 @@
 import { buildPdf } from '@test/statements/buildPdf';
-import { parseFirstStatement } from '@test/statements/parseHelpers';
+import { parseFirstStatement, readStatementFixture } from '@test/statements/parseHelpers';
 
 function parseCardPage(page) {
   const summary = '    Payment Due Date 02/10/26       Closing Date 01/14/26\n';
@@ -136,4 +136,9 @@ test('reads a statement that prints charges as negative', async () => {
     01/02   PAYMENT THANK YOU     100.00
     01/03   OSSERY                -12.50`);
   expect(amounts).toEqual([10_000, -1_250]);
+});
+
+test('recognizes a card statement that is opened for a checking account', async () => {
+  const statement = await parseFirstStatement(readStatementFixture('card-spanning-new-year.pdf'));
+  expect(statement).toMatchObject({ accountType: 'creditCard', balances: [-118_240, -138_460] });
 });

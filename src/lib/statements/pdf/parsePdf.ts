@@ -12,6 +12,7 @@ import { splitProgress, type ProgressReporter } from '../progress';
 import { StatementError } from '../statementError';
 import { extractPdfLines } from './extractPdfLines';
 import { readPdfCalendar, type PdfCalendar } from './pdfDates';
+import type { PdfLine } from './pdfLines';
 import type { PdfRow } from './pdfRows';
 import { reconcilePdfAccount } from './reconcilePdfAccount';
 import { scanPdfAccounts } from './scanPdfAccounts';
@@ -25,6 +26,16 @@ const EXTRACTION_PROGRESS_SHARE = 0.8;
 
 export function isPdfFile(bytes: Uint8Array): boolean {
   return /%PDF-\d/.test(String.fromCharCode(...bytes.subarray(0, SIGNATURE_SEARCH_LENGTH)));
+}
+
+/** Tests for the terms that a card statement prints on its first page. */
+function isCardStatement(lines: readonly PdfLine[]): boolean {
+  const text = lines.flatMap((line) => (line.pageNumber === 1 ? line.text : [])).join(' ');
+  return (
+    /minimum payment/i.test(text) &&
+    /credit (?:limit|line|access line)/i.test(text) &&
+    !/checking|share draft|savings account/i.test(text)
+  );
 }
 
 function isCompleteRow(row: PdfRow): row is CompleteRow {
@@ -80,7 +91,8 @@ export async function parsePdf(
   const lines = await extractPdfLines(bytes, password, reportExtraction);
   if (lines.length === 0) throw new StatementError('noTextLayer');
 
-  const isDebt = isDebtStatement(accountType);
+  const statedType = isCardStatement(lines) ? 'creditCard' : null;
+  const isDebt = isDebtStatement(statedType ?? accountType);
   const calendar = readPdfCalendar(lines);
   const accounts = await scanPdfAccounts(lines, calendar, isDebt, reportScan);
   const results = accounts.map((account) => convertAccount(account, calendar, isDebt));
@@ -89,7 +101,7 @@ export async function parsePdf(
     throw new StatementError('unreadable');
   }
   return {
-    statements: results.map(({ statement }) => statement),
+    statements: results.map(({ statement }) => ({ ...statement, accountType: statedType })),
     unparsedLines: results.flatMap(({ unparsedLines }) => unparsedLines),
   };
 }

@@ -44,10 +44,15 @@ export function readPrintedBalances(lines: readonly PdfLine[], index: number): P
   const { cells, words } = lines[index];
   return cells
     .filter(({ text }) => LABEL_WORD_PATTERN.test(text))
-    .flatMap(
-      (cell) =>
-        readLabelledAmount(words.filter(({ left }) => left >= cell.left)) ??
-        readLabelledAmount(listStackedWords(lines, index, cell)) ??
-        [],
-    );
+    .flatMap((cell) => {
+      // A label starts its cell, or follows another label's amount within the cell.
+      const inlineBalances = words.flatMap((word, wordIndex) => {
+        const startsLabel =
+          word.left === cell.left ||
+          (words[wordIndex - 1]?.amount && overlapsHorizontally(word, cell));
+        return startsLabel ? (readLabelledAmount(words.slice(wordIndex)) ?? []) : [];
+      });
+      if (inlineBalances.length > 0) return inlineBalances;
+      return readLabelledAmount(listStackedWords(lines, index, cell)) ?? [];
+    });
 }

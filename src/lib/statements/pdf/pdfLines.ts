@@ -31,6 +31,8 @@ export interface PdfLine {
 }
 
 const BASELINE_TOLERANCE = 2.5;
+/** Half of a generous line height, as a multiple of the font size. */
+const RAISED_CELL_OFFSET = 0.85;
 /** Gaps between items, as multiples of the font size. */
 const WORD_GAP = 0.12;
 const CELL_GAP = 0.75;
@@ -47,6 +49,27 @@ function groupByBaseline(items: readonly PdfTextItem[]): PdfTextItem[][] {
     else rows.push([item]);
   }
   return rows.map((row) => row.sort((first, second) => first.left - second.left));
+}
+
+/** Tests whether `upperRow` is the first line of a wrapped cell beside the centred `lowerRow`. */
+function isRaisedCell(upperRow: readonly PdfTextItem[], lowerRow: readonly PdfTextItem[]): boolean {
+  const [{ left, y, height }] = upperRow;
+  const upperSpan = { text: '', left, right: upperRow[upperRow.length - 1].right };
+  return (
+    y - lowerRow[0].y < height * RAISED_CELL_OFFSET &&
+    lowerRow[0].left < left &&
+    lowerRow[lowerRow.length - 1].left > left &&
+    !lowerRow.some((item) => overlapsHorizontally(item, upperSpan))
+  );
+}
+
+function lowerRaisedCells(rows: readonly PdfTextItem[][]): PdfTextItem[] {
+  return rows.flatMap((row, index) => {
+    const nextRow = rows.at(index + 1);
+    return nextRow && isRaisedCell(row, nextRow)
+      ? row.map((item) => ({ ...item, y: nextRow[0].y }))
+      : row;
+  });
 }
 
 /** Tests for an amount and its sign that are typeset apart, such as `25.00` and `CR`. */
@@ -104,7 +127,7 @@ export function areLinesWithin(first: PdfLine, second: PdfLine, fontSizeCount: n
 
 /** Arranges the text items of a page, which may be stored in any order, into lines. */
 export function buildPdfLines(items: readonly PdfTextItem[], pageNumber: number): PdfLine[] {
-  return groupByBaseline(items).map((row) => {
+  return groupByBaseline(lowerRaisedCells(groupByBaseline(items))).map((row) => {
     const cells = mergeIntoCells(row);
     const words = cells.flatMap(splitIntoWords).filter(({ text }) => text !== '$');
     return { pageNumber, y: row[0].y, height: row[0].height, text: joinSpans(cells), cells, words };

@@ -103,10 +103,15 @@ function readAccount(
 }
 
 /** Yields all rows, then the rows without each group that may only repeat or annotate others. */
-function* listRowSelections(rows: readonly CompleteRow[]): Generator<readonly CompleteRow[]> {
+function* listRowSelections(
+  rows: readonly CompleteRow[],
+  balances: readonly PrintedBalance[],
+): Generator<readonly CompleteRow[]> {
   yield rows;
   yield rows.filter(({ dateSource }) => dateSource !== 'previousRow');
   yield rows.filter(({ dateSource }) => dateSource === 'printed');
+  // A balance derived from the remaining rows would agree with the omission of an outer section.
+  if (new Set(balances.map(({ kind }) => kind)).size < 2) return;
   const sections = [...new Set(rows.map(({ section }) => section))].reverse();
   for (const section of sections.slice(0, MAXIMUM_SEARCH_ROW_COUNT / rows.length)) {
     const otherRows = rows.filter((row) => row.section !== section);
@@ -128,8 +133,8 @@ export function reconcilePdfAccount(
   const balanceSign = isDebt && !isDebtNegative ? -1 : 1;
   const likeliestReading = readAccount(rows, balances, conventions[0], balanceSign);
 
-  if (!likeliestReading.isBalanced && balances.length > 0) {
-    for (const selectedRows of listRowSelections(rows)) {
+  if (!likeliestReading.isBalanced) {
+    for (const selectedRows of listRowSelections(rows, balances)) {
       const reading = conventions
         .map((convention) => readAccount(selectedRows, balances, convention, balanceSign))
         .find(({ isBalanced }) => isBalanced);

@@ -70,11 +70,24 @@ export function startTable(state: ScanState, header: TableHeader): void {
   state.openRow = null;
 }
 
+function resemblesTransaction(
+  { header, section, account }: ScanState,
+  { amount, description, line }: PdfRow,
+): boolean {
+  if (section.type === 'dailyBalances') {
+    return amount !== null && /[a-z]{4}/i.test(description.text);
+  }
+  if (!header) return amount !== null && description.text !== '';
+  if (amount) return true;
+  // Page headings have a date with a time, or a date alone outside the date column.
+  if (/^\d\d?:\d\d/.test(description.text)) return false;
+  const isInDateColumn = line.cells[0].left < (account.rows.at(-1)?.description.left ?? Infinity);
+  return description.text !== '' || isInDateColumn;
+}
+
 export function addRows(state: ScanState, rows: PdfRow[]): void {
   for (const row of rows) {
-    // Outside a table, a date starts a transaction only with a description and an amount.
-    if (!state.header && !(row.amount && row.description.text)) continue;
-    if (state.section.type === 'dailyBalances' && !/[a-z]{4}/i.test(row.description.text)) continue;
+    if (!resemblesTransaction(state, row)) continue;
     state.account.rows.push(row);
     state.isAfterEndBalance = false;
     state.openRow = { row, lastLine: row.line };
