@@ -4,7 +4,7 @@ import type { DecimalSeparator } from '@/lib/money/typedNumber';
 export type Sign = 1 | -1;
 
 /** How an amount is marked. `credit` and `debit` are the CR and DR affixes. */
-export type SignMarker = 'none' | 'plus' | 'minus' | 'credit' | 'debit';
+type SignMarker = 'none' | 'plus' | 'minus' | 'credit' | 'debit';
 
 export interface StatementAmount {
   magnitudeCents: number;

@@ -128,7 +128,7 @@ export function proposeColumns(table: CsvTable): {
   // Without a known amount header, only cents beside a description indicate a statement.
   const resemblesStatement =
     payeeColumns.length > 0 &&
-    rows.some((cells) => cells.some((cell) => /[.,]\d\d\D*$/.test(cell) && isAmountText(cell)));
+    rows.some((cells) => cells.some((cell) => /[.,]\d\d\D*$|\dE/.test(cell) && isAmountText(cell)));
   const moneyColumns =
     namedMoneyColumns ??
     (resemblesStatement

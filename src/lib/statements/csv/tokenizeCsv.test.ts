@@ -16,6 +16,7 @@ test.each([
   ],
   ['spaces around quoted cells', ' "a,b" , "1" ', [['a,b', '1']]],
   ['empty rows and trailing delimiters', ',,\n\na,,b,,', [['a', '', 'b']]],
+  ['full-width digits and other symbols', '１２.５０,Shop™', [['12.50', 'Shop™']]],
   ['spreadsheet text guards', `="0042",'-5.00`, [['0042', '-5.00']]],
 ])('reads %s', (_, text, expectedRows) => {
   expect([...tokenizeCsv(text, ',')].map(({ cells }) => cells)).toEqual(expectedRows);

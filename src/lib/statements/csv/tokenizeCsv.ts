@@ -11,11 +11,13 @@ export interface CsvRecord {
 
 /** Matches what `cleanCell` may change beyond trimming. */
 const IRREGULAR_TEXT_PATTERN = /[^ -~]| {2}|^[=']/;
+const FULL_WIDTH_PATTERN = /[\uFF01-\uFF5E]+/g;
 
 /** Normalizes Unicode and spaces, and removes the `="…"` and `'` that make spreadsheets keep text. */
 function cleanCell(cell: string): string {
   if (!IRREGULAR_TEXT_PATTERN.test(cell)) return cell.trim();
-  return collapseWhitespace(cell.normalize('NFKC')).replace(/^="(.*)"$|^'(?=[-+\d][^']*$)/, '$1');
+  const text = cell.normalize().replace(FULL_WIDTH_PATTERN, (run) => run.normalize('NFKC'));
+  return collapseWhitespace(text).replace(/^="(.*)"$|^'(?=[-+\d][^']*$)/, '$1');
 }
 
 function findLineEnd(text: string, startIndex: number): number {

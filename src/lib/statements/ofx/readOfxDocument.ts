@@ -12,7 +12,7 @@ export interface OfxStatement extends OfxRecord {
   records: Record<Exclude<RecordKind, 'security'>, OfxRecord[]>;
 }
 
-export interface OfxDocument {
+interface OfxDocument {
   statements: OfxStatement[];
   securities: OfxRecord[];
 }

@@ -19,7 +19,7 @@ import {
 } from './signPdfRows';
 
 /** One reading of an account: which rows are transactions, their signs, and its balances. */
-export interface AccountReading {
+interface AccountReading {
   /** The signed transaction of each included row, in file order. */
   transactions: Map<CompleteRow, StatementRow>;
   startCents: number | null;

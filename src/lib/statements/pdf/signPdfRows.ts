@@ -6,7 +6,7 @@ import type { PdfRow } from './pdfRows';
 
 export type CompleteRow = PdfRow & { date: string; amount: StatementAmount };
 
-export interface SignedAmount {
+interface SignedAmount {
   amountCents: number;
   isSignInferred: boolean;
 }
