@@ -1,5 +1,6 @@
 import type { SqlReader, SqlWriter } from '../database/database';
 import { holdingTable } from '../holdings/holdingTable';
+import { csvMappingTable, importBatchTable } from '../import/importTables';
 import { holdingSnapshotTable } from '../net-worth/holdingSnapshotTable';
 import type { RecordTable } from '../records/recordTable';
 import { deleteRecords, deleteRecordsWhere } from '../records/writeRecords';
@@ -12,6 +13,8 @@ const DEPENDENT_TABLES: { table: RecordTable; noun?: string }[] = [
   { table: transactionTable, noun: 'transaction' },
   { table: holdingTable, noun: 'holding' },
   { table: balanceCheckpointTable, noun: 'value update' },
+  { table: importBatchTable, noun: 'past import' },
+  { table: csvMappingTable },
   { table: holdingSnapshotTable },
 ];
 

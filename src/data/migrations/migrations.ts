@@ -2,6 +2,7 @@ import { CREATE_CHANGE_TRACKING } from './createChangeTracking';
 import { CREATE_ACCOUNTS } from './createAccounts';
 import { CREATE_HELD_RECORDS } from './createHeldRecords';
 import { CREATE_HOLDINGS } from './createHoldings';
+import { CREATE_IMPORT_BATCHES } from './createImportBatches';
 import { CREATE_RETIREMENT_PLANS } from './createRetirementPlans';
 import { CREATE_TRANSACTIONS } from './createTransactions';
 
@@ -18,4 +19,5 @@ export const MIGRATIONS: readonly string[] = [
   CREATE_HOLDINGS,
   CREATE_TRANSACTIONS,
   CREATE_HELD_RECORDS,
+  CREATE_IMPORT_BATCHES,
 ];

@@ -3,6 +3,7 @@ import { balanceCheckpointTable } from '../accounts/balanceCheckpointTable';
 import { categoryTable } from '../categories/categoryTable';
 import { exchangeRateTable } from '../currencies/exchangeRateTable';
 import { holdingTable } from '../holdings/holdingTable';
+import { csvMappingTable, importBatchTable } from '../import/importTables';
 import { merchantRuleTable } from '../merchants/merchantRuleTable';
 import { holdingSnapshotTable } from '../net-worth/holdingSnapshotTable';
 import { planTable } from '../retirement/planTable';
@@ -22,6 +23,8 @@ export const RECORD_TABLES: readonly RecordTable[] = [
   holdingTable,
   holdingSnapshotTable,
   categoryTable,
+  importBatchTable,
+  csvMappingTable,
   transactionTable,
   merchantRuleTable,
 ];

@@ -1,0 +1,24 @@
+export const CREATE_IMPORT_BATCHES = `
+  CREATE TABLE importBatches (
+    id TEXT PRIMARY KEY,
+    accountId TEXT NOT NULL,
+    fileName TEXT NOT NULL,
+    format TEXT NOT NULL,
+    period TEXT,
+    startBalanceCents INTEGER,
+    endBalanceCents INTEGER,
+    computedEndCents INTEGER,
+    status TEXT NOT NULL,
+    createdAt INTEGER NOT NULL,
+    updatedAt INTEGER NOT NULL,
+    changeSequence INTEGER NOT NULL
+  ) STRICT;
+
+  CREATE TABLE csvMappings (
+    id TEXT PRIMARY KEY,
+    accountId TEXT NOT NULL,
+    mapping TEXT NOT NULL,
+    updatedAt INTEGER NOT NULL,
+    changeSequence INTEGER NOT NULL
+  ) STRICT;
+`;
