@@ -7,6 +7,7 @@ import { devBilling } from './devBilling';
 import { devCloudStore } from './devCloudStore';
 import { devConnectivity } from './devConnectivity';
 import { FAKE_BUILD_SETTINGS } from './fakes/fakeBuildSettings';
+import { devQuoteSource } from './devQuoteSource';
 
 /** Each side imports libraries that throw on the other, so both imports are dynamic. */
 async function loadDeviceServices(): Promise<DeviceServices> {
@@ -24,5 +25,6 @@ export async function createDevServices(): Promise<Services> {
     cloudStore: devCloudStore,
     connectivity: devConnectivity,
     database: await openDeviceDatabase(),
+    quoteSource: devQuoteSource,
   };
 }

@@ -2,6 +2,7 @@ import { createReleaseBilling } from './billing/createReleaseBilling';
 import { createUnavailableCloudStore } from './cloud/unavailableCloudStore';
 import { createDeviceServices } from './createDeviceServices';
 import { openDeviceDatabase } from './database/openDeviceDatabase';
+import { createConfiguredQuoteSource } from './quotes/createConfiguredQuoteSource';
 import type { Services } from './services';
 import { readBuildSettings } from './settings/buildSettings';
 
@@ -12,5 +13,6 @@ export async function createReleaseServices(): Promise<Services> {
     buildSettings: readBuildSettings(),
     cloudStore: createUnavailableCloudStore('iCloud'),
     database: await openDeviceDatabase(),
+    quoteSource: createConfiguredQuoteSource(),
   };
 }

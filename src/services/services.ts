@@ -9,6 +9,7 @@ import type { FilePicker } from './filePicker/filePicker';
 import type { FileSharer } from './fileSharer/fileSharer';
 import type { ImageStore } from './images/imageStore';
 import type { BuildSettings } from './settings/buildSettings';
+import type { QuoteSource } from './quotes/quoteSource';
 
 /** Features of the phone that the browser preview and tests replace with stand-ins. */
 export interface DeviceServices {
@@ -26,4 +27,6 @@ export interface Services extends DeviceServices {
   buildSettings: BuildSettings;
   cloudStore: CloudStore;
   database: Database;
+  /** `null` in a build without a quote provider. */
+  quoteSource: QuoteSource | null;
 }

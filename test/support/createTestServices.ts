@@ -5,6 +5,7 @@ import { createFakeCloudStore } from '@dev/fakes/cloud/fakeCloudStore';
 import { createFakeConnectivity } from '@dev/fakes/fakeConnectivity';
 import { createFakeDeviceLock } from '@dev/fakes/fakeDeviceLock';
 import { createFakeFilePicker } from '@dev/fakes/fakeFilePicker';
+import { createFakeQuoteSource } from '@dev/fakes/fakeQuoteSource';
 import { TextDatePicker } from '@dev/fakes/TextDatePicker';
 
 import { createMemoryImageStore } from './memoryImageStore';
@@ -22,5 +23,6 @@ export async function createTestServices(): Promise<Services> {
     filePicker: createFakeFilePicker(),
     fileSharer: { shareFile: jest.fn() },
     imageStore: createMemoryImageStore(),
+    quoteSource: createFakeQuoteSource(),
   };
 }

@@ -1,3 +1,5 @@
+import { useQuoteRefresher } from '@/hooks/holdings/useQuoteRefresher';
+import { useSnapshotRecorder } from '@/hooks/net-worth/useSnapshotRecorder';
 import { useSubscriptionRefresh } from '@/hooks/subscription/useSubscriptionRefresh';
 import { useBackgroundSync } from '@/hooks/sync/useBackgroundSync';
 
@@ -5,5 +7,7 @@ import { useBackgroundSync } from '@/hooks/sync/useBackgroundSync';
 export function BackgroundTasks(): null {
   useSubscriptionRefresh();
   useBackgroundSync();
+  useQuoteRefresher();
+  useSnapshotRecorder();
   return null;
 }

@@ -1,7 +1,7 @@
-import { isPricedKind, type Holding } from './holding';
+import { isPricedKind, priceSchema, type Holding } from './holding';
 
 /** The currency of every fetched price. */
-export const QUOTE_CURRENCY = 'USD';
+const QUOTE_CURRENCY = 'USD';
 
 /** Distinguishes a coin from a fund with the same ticker. */
 export const CRYPTO_SYMBOL_SUFFIX = `-${QUOTE_CURRENCY}`;
@@ -30,4 +30,14 @@ export function getQuoteSymbol(
   if (!isPricedKind(kind) || accountCurrency !== QUOTE_CURRENCY) return null;
   if (!TICKER_PATTERN.test(symbol)) return null;
   return kind === 'crypto' ? symbol + CRYPTO_SYMBOL_SUFFIX : symbol;
+}
+
+/**
+ * Drops quotes without a positive price and a time. A time after `now` becomes `now`, because it
+ * would outrank every later price.
+ */
+export function selectUsableQuotes(quotes: readonly Quote[], now: number): Quote[] {
+  return quotes
+    .filter(({ price, asOf }) => priceSchema.safeParse(price).success && asOf > 0)
+    .map((quote) => ({ ...quote, asOf: Math.min(quote.asOf, now) }));
 }
