@@ -51,6 +51,13 @@ export const SAMPLE_ACCOUNTS = {
     taxTreatment: 'taxable',
     openingBalanceCents: 7_400_000,
   },
+  rothIra: {
+    id: 'sample-roth-ira',
+    name: 'Roth IRA',
+    type: 'investment',
+    taxTreatment: 'roth',
+    openingBalanceCents: 3_350_000,
+  },
   home: { id: 'sample-home', name: 'Home', type: 'property', openingBalanceCents: 44_500_000 },
   mortgage: {
     id: 'sample-mortgage',

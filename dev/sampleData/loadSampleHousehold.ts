@@ -5,12 +5,16 @@ import type { Services } from '@/services/services';
 
 import { saveSampleAccounts } from './accounts';
 import { saveSampleTransactions } from './transactions';
+import { saveSampleHoldings } from './holdings';
+import { saveSampleValueHistory } from './valueHistory';
 
 /** Each step saves records with fixed ids, so loading twice adds no duplicates. */
 const SAMPLE_STEPS: ((writer: SqlWriter, today: CalendarDate) => Promise<void>)[] = [
   // A step can read what the steps before it saved.
   saveSampleAccounts,
   saveSampleTransactions,
+  saveSampleHoldings,
+  saveSampleValueHistory,
 ];
 
 export function loadSampleHousehold({ database }: Services): Promise<void> {

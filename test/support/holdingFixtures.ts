@@ -1,4 +1,4 @@
-import type { Holding } from '@/lib/holdings/holding';
+import { UNSET_HOLDING_FIELDS, type Holding } from '@/lib/holdings/holding';
 
 export function buildHolding(overrides: Partial<Holding> = {}): Holding {
   return {
@@ -7,12 +7,7 @@ export function buildHolding(overrides: Partial<Holding> = {}): Holding {
     kind: 'etf',
     symbol: 'VTI',
     quantity: '10',
-    costBasisCents: null,
-    ratePercent: null,
-    accrualStartDate: null,
-    maturityDate: null,
-    typedPrice: null,
-    typedPriceAt: null,
+    ...UNSET_HOLDING_FIELDS,
     ...overrides,
   };
 }

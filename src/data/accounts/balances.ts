@@ -87,3 +87,20 @@ export async function setAccountBalance(
     ]);
   }
 }
+
+/** A checkpoint as the user entered it: with the balance at the end of its day. */
+export interface ValueUpdate {
+  checkpointId: string;
+  date: CalendarDate;
+  endBalanceCents: number;
+}
+
+/** Lists an account's checkpoints other than its opening balance, newest first. */
+export function listValueUpdates(reader: SqlReader, accountId: string): Promise<ValueUpdate[]> {
+  return reader.queryRows(
+    `SELECT id AS checkpointId, date,
+       balanceCents + ${formatTransactionSum('date = checkpoint.date')} AS endBalanceCents
+     FROM balanceCheckpoints AS checkpoint WHERE accountId = ? ORDER BY date DESC`,
+    [accountId],
+  );
+}

@@ -1,5 +1,6 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 
+import { amountCentsSchema, calendarDateSchema } from '../records/fieldSchemas';
 import { accountSchema, negateIfDebt, type Account } from './account';
 
 /** In the form, `openingBalanceCents` of a debt is the amount owed. */
@@ -21,3 +22,9 @@ export function buildAccountFromForm(
     taxTreatment: values.type === 'investment' ? values.taxTreatment : null,
   };
 }
+
+/** For a debt, `amountCents` is the amount owed. */
+export const valueUpdateFormSchema = z.object({
+  amountCents: amountCentsSchema,
+  date: calendarDateSchema,
+});

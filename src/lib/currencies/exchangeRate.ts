@@ -4,6 +4,8 @@ import { z } from 'zod';
 import { createDecimalSchema } from '../records/decimalSchema';
 import { currencySchema, idSchema } from '../records/fieldSchemas';
 
+const DISPLAYED_RATE_PRECISION = 7;
+
 /** One unit of `baseCurrency` is worth `rate` units of `quoteCurrency`. */
 export const exchangeRateSchema = z.object({
   id: idSchema,
@@ -60,4 +62,23 @@ export function convertToHomeCents(
   const rate = homeRates.get(currency);
   // Adding 0 turns -0 into 0.
   return rate ? rate.times(amountCents).round().toNumber() + 0 : null;
+}
+
+export interface ForeignCurrency {
+  currency: string;
+  /** Units of the home currency per unit, rounded for display; `null` when none is known. */
+  rate: string | null;
+}
+
+/** Lists the distinct `currencies` other than `homeCurrency`, by code. */
+export function listForeignCurrencies(
+  currencies: readonly string[],
+  homeCurrency: string,
+  homeRates: HomeRates,
+): ForeignCurrency[] {
+  const foreignCurrencies = new Set(currencies.filter((currency) => currency !== homeCurrency));
+  return [...foreignCurrencies].sort().map((currency) => ({
+    currency,
+    rate: homeRates.get(currency)?.prec(DISPLAYED_RATE_PRECISION).toFixed() ?? null,
+  }));
 }

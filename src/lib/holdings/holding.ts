@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { Account } from '../accounts/account';
 import { createDecimalSchema } from '../records/decimalSchema';
 import {
   amountCentsSchema,
@@ -42,6 +43,16 @@ export type Holding = z.infer<typeof holdingSchema>;
 
 export type HoldingKind = Holding['kind'];
 
+/** The fields that only some kinds use. */
+export const UNSET_HOLDING_FIELDS = {
+  costBasisCents: null,
+  ratePercent: null,
+  accrualStartDate: null,
+  maturityDate: null,
+  typedPrice: null,
+  typedPriceAt: null,
+};
+
 export const HOLDING_KIND_LABELS: Record<HoldingKind, string> = {
   stock: 'Stock',
   etf: 'ETF or fund',
@@ -59,4 +70,9 @@ export function isFixedIncomeKind(kind: HoldingKind): boolean {
 /** Whether holdings of `kind` are valued at a market price. */
 export function isPricedKind(kind: HoldingKind): boolean {
   return kind !== 'cash' && !isFixedIncomeKind(kind);
+}
+
+/** Whether a new holding can be added to `account`. */
+export function canHoldInvestments({ type, isArchived }: Account): boolean {
+  return type === 'investment' && !isArchived;
 }

@@ -1,0 +1,69 @@
+import { useState, type ReactElement } from 'react';
+
+import { useHomeCurrency } from '@/hooks/currencies/useHomeCurrency';
+import { useCurrentTime } from '@/hooks/holdings/useCurrentTime';
+import {
+  groupPositions,
+  truncateGroups,
+  type Position,
+  type PositionGrouping,
+} from '@/lib/holdings/portfolio';
+
+import { formatGroupTitle } from '../accounts/formatGroupTitle';
+import { ActionButton } from '../ui/ActionButton';
+import type { Action } from '../ui/controlTypes';
+import { ListSection } from '../ui/ListSection';
+import { HoldingCell } from './HoldingCell';
+
+const PAGE_SIZE = 50;
+
+interface HoldingListProps {
+  positions: Position[];
+  grouping: PositionGrouping;
+  showsAccounts: boolean;
+  /** Shown in the header of the first section. */
+  action: Action;
+  onSelect: (position: Position) => void;
+}
+
+export function HoldingList({
+  positions,
+  grouping,
+  showsAccounts,
+  action,
+  onSelect,
+}: HoldingListProps): ReactElement {
+  const now = useCurrentTime();
+  const homeCurrency = useHomeCurrency();
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const visibleGroups = truncateGroups(groupPositions(positions, grouping), visibleCount);
+
+  return (
+    <>
+      {visibleGroups.map((group, index) => (
+        <ListSection
+          key={group.key}
+          title={formatGroupTitle(group, homeCurrency)}
+          action={index === 0 ? action : undefined}
+        >
+          {group.positions.map((position) => (
+            <HoldingCell
+              key={position.holding.id}
+              value={position}
+              now={now}
+              showsAccount={showsAccounts}
+              onPress={() => onSelect(position)}
+            />
+          ))}
+        </ListSection>
+      ))}
+      {positions.length > visibleCount && (
+        <ActionButton
+          label="Show more holdings"
+          variant="secondary"
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
+    </>
+  );
+}
