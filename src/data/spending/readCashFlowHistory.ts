@@ -1,0 +1,45 @@
+import { getMonthOfDate, type CalendarDate, type CalendarMonth } from '@/lib/dates/calendarDate';
+import {
+  calculateMonthlyAverages,
+  type CashFlowHistory,
+  type MonthlyAverages,
+} from '@/lib/spending/monthlyAverages';
+import { getRecentFullMonths } from '@/lib/spending/monthRange';
+
+import type { SqlReader } from '../database/database';
+import { TRANSACTION_LINES_SQL } from '../transactions/transactionLines';
+import { readCashFlow } from './readCashFlow';
+
+const HISTORY_MONTH_COUNT = 12;
+
+/** Reads the month of the earliest income or spending, or `null` when there is none. */
+export async function readFirstLedgerMonth(reader: SqlReader): Promise<CalendarMonth | null> {
+  const rows = await reader.queryRows<{ date: CalendarDate }>(
+    `SELECT date FROM (${TRANSACTION_LINES_SQL}) WHERE NOT isTransfer ORDER BY date LIMIT 1`,
+  );
+  return rows.length > 0 ? getMonthOfDate(rows[0].date) : null;
+}
+
+/** Reads the last 12 full months, or `null` when they have no income or spending. */
+export async function readCashFlowHistory(
+  reader: SqlReader,
+  today: CalendarDate,
+  homeCurrency: string,
+): Promise<CashFlowHistory | null> {
+  const firstLedgerMonth = await readFirstLedgerMonth(reader);
+  if (firstLedgerMonth === null) return null;
+  const range = getRecentFullMonths(today, firstLedgerMonth, HISTORY_MONTH_COUNT);
+  if (range === null) return null;
+  const cashFlow = await readCashFlow(reader, range, homeCurrency);
+  return cashFlow.income.length + cashFlow.spending.length > 0 ? { ...cashFlow, range } : null;
+}
+
+/** Reads the average month of `readCashFlowHistory`, or `null` without a full month of data. */
+export async function readMonthlyAverages(
+  reader: SqlReader,
+  today: CalendarDate,
+  homeCurrency: string,
+): Promise<MonthlyAverages | null> {
+  const history = await readCashFlowHistory(reader, today, homeCurrency);
+  return history && calculateMonthlyAverages(history);
+}

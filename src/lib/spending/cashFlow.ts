@@ -1,0 +1,53 @@
+import { groups, sort, sum } from 'd3-array';
+
+import { UNCATEGORIZED_LABEL, type Category, type SpendingGroup } from '../categories/category';
+import type { CalendarMonth } from '../dates/calendarDate';
+import { UNCATEGORIZED_ID } from '../transactions/transactionFilter';
+
+export const UNCATEGORIZED = {
+  id: UNCATEGORIZED_ID,
+  name: UNCATEGORIZED_LABEL,
+  group: 'uncategorized',
+  icon: 'help-outline',
+} as const;
+
+export type ReportCategory = Category | typeof UNCATEGORIZED;
+
+export type ReportGroup = SpendingGroup | typeof UNCATEGORIZED.group;
+
+export interface CategoryTotal {
+  category: ReportCategory;
+  /** Spent or earned, in the home currency. Spending is negative when refunds exceed outflows. */
+  amountCents: number;
+}
+
+export interface MonthlyTotal extends CategoryTotal {
+  month: CalendarMonth;
+  /** The value of the query's `detailColumn`, or the empty string without one. */
+  detail: string;
+}
+
+/** Income and spending per month and category, without transfers. */
+export interface CashFlow {
+  income: MonthlyTotal[];
+  spending: MonthlyTotal[];
+  /** Currencies whose amounts are left out because they have no exchange rate. */
+  unconvertedCurrencies: string[];
+}
+
+export function sumCents(totals: Iterable<{ amountCents: number }>): number {
+  return sum(totals, ({ amountCents }) => amountCents);
+}
+
+/** Returns one total per category, largest first. */
+export function sumByCategory(totals: readonly CategoryTotal[]): CategoryTotal[] {
+  const categoryTotals = groups(totals, ({ category }) => category.id).map(([, items]) => ({
+    category: items[0].category,
+    amountCents: sumCents(items),
+  }));
+  return sort(categoryTotals, ({ amountCents }) => -amountCents);
+}
+
+export function sumGroupCents(totals: readonly CategoryTotal[], group: ReportGroup): number {
+  return sumCents(totals.filter(({ category }) => category.group === group));
+}
