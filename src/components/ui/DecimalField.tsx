@@ -22,6 +22,8 @@ export type NumericDraft = number | string | null;
 export interface NumericFieldProps
   extends Omit<TextFieldProps, keyof FieldBinding<string>>, FieldBinding<NumericDraft> {
   allowsNegative?: boolean;
+  /** Called after `onChange` with the typed text, which can contain a `$` or a `%`. */
+  onTextChange?: (text: string, value: NumericDraft) => void;
 }
 
 /** Converts between a field's value and a canonical decimal string. `null` means not convertible. */
@@ -46,7 +48,7 @@ function parseText(text: string, codec: DecimalCodec): NumericDraft {
 
 /** The base of the numeric inputs. It shows the typed text until blur, then the formatted value. */
 export function DecimalField(props: NumericFieldProps & { codec: DecimalCodec }): ReactElement {
-  const { value, onChange, onBlur, allowsNegative, codec, ...fieldProps } = props;
+  const { value, onChange, onTextChange, onBlur, allowsNegative, codec, ...fieldProps } = props;
   const [typedText, setTypedText] = useState<string | null>(null);
   const isTyping = typedText !== null && parseText(typedText, codec) === value;
   const shownText = isTyping ? typedText : formatValue(value, codec);
@@ -61,8 +63,10 @@ export function DecimalField(props: NumericFieldProps & { codec: DecimalCodec })
         const text = isTyping
           ? editedText
           : removeStaleGrouping(shownText, editedText, DECIMAL_SEPARATOR);
+        const typedValue = parseText(text, codec);
         setTypedText(text);
-        onChange(parseText(text, codec));
+        onChange(typedValue);
+        onTextChange?.(text, typedValue);
       }}
       onBlur={() => {
         setTypedText(null);

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { DecimalField, type DecimalCodec, type NumericFieldProps } from './DecimalField';
 import { NUMBER_CODEC } from './NumberInput';
 
-const DOLLAR_CODEC: DecimalCodec = {
+export const DOLLAR_CODEC: DecimalCodec = {
   ...NUMBER_CODEC,
   isGrouped: true,
   minimumFractionDigitCount: 2,

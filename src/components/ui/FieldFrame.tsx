@@ -11,6 +11,8 @@ import { Row } from './Row';
 
 export interface FieldLabelProps {
   label: string;
+  /** A short note at the end of the label's line. */
+  labelDetail?: string;
   /** A sentence beneath the field, replaced by `error`. */
   hint?: string;
   error?: string;
@@ -26,6 +28,7 @@ interface FieldFrameProps extends FieldLabelProps, AccessibilityProps {
 /** The outlined box of a field, with its label inside and its message beneath. */
 export function FieldFrame({
   label,
+  labelDetail,
   hint,
   error,
   isActive,
@@ -43,9 +46,12 @@ export function FieldFrame({
           Boolean(error) && styles.invalid,
         ]}
       >
-        <AppText aria-hidden variant="caption" color={error ? 'negative' : 'textMuted'}>
-          {label}
-        </AppText>
+        <Row gap="xs" justify="space-between">
+          <AppText aria-hidden variant="caption" color={error ? 'negative' : 'textMuted'}>
+            {label}
+          </AppText>
+          {labelDetail ? <AppText variant="caption">{labelDetail}</AppText> : null}
+        </Row>
         <Row gap="xs" justify="space-between">
           {children}
         </Row>

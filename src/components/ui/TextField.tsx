@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { MAXIMUM_FONT_SCALE, TEXT_STYLES, type TextVariant } from '@/constants/typography';
@@ -27,6 +27,8 @@ export interface TextFieldProps
     > {
   prefix?: string;
   suffix?: string;
+  /** A control after the value, such as a unit switch. */
+  trailing?: ReactNode;
   textVariant?: TextVariant;
   onFocus?: () => void;
 }
@@ -34,10 +36,12 @@ export interface TextFieldProps
 export function TextField(props: TextFieldProps): ReactElement {
   const {
     label,
+    labelDetail,
     hint,
     error,
     prefix,
     suffix,
+    trailing,
     textVariant = 'rowTitle',
     onChange,
     onFocus,
@@ -54,6 +58,7 @@ export function TextField(props: TextFieldProps): ReactElement {
       accessible={false}
       tabIndex={-1}
       label={label}
+      labelDetail={labelDetail}
       hint={hint}
       error={error}
       isActive={isFocused}
@@ -90,6 +95,7 @@ export function TextField(props: TextFieldProps): ReactElement {
           {suffix}
         </AppText>
       ) : null}
+      {trailing}
     </FieldFrame>
   );
 }
