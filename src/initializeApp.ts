@@ -1,6 +1,7 @@
 import { insertDefaultCategories } from '@/data/categories/categoryWrites';
 import type { Services } from '@/services/services';
 import { loadAppLock } from '@/stores/appLockStore';
+import { useCalculatorStore } from '@/stores/calculatorStore';
 import { useSettingsStore } from '@/stores/settingsStore';
 
 /** Loads what the first screen needs. It runs behind the splash screen. */
@@ -8,5 +9,6 @@ export async function initializeApp(services: Services): Promise<Services> {
   await useSettingsStore.persist.rehydrate();
   await loadAppLock(services.deviceLock);
   await services.database.runTransaction(insertDefaultCategories);
+  await useCalculatorStore.persist.rehydrate();
   return services;
 }

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '@/constants/layout';
+import { MAXIMUM_GRAPHIC_FONT_SCALE } from '@/constants/typography';
+import { useFormatPaymentMonth } from '@/hooks/calculators/useFormatPaymentMonth';
+import type { ScheduleMonth } from '@/lib/calculators/amortization';
+import { formatCents } from '@/lib/money/formatMoney';
+
+import { AppText } from '../../ui/AppText';
+import { Column } from '../../ui/Column';
+import { Row } from '../../ui/Row';
+import { ScheduleColumns } from './ScheduleColumns';
+
+export function ScheduleMonthRow({ month }: { month: ScheduleMonth }): ReactElement {
+  const formatPaymentMonth = useFormatPaymentMonth();
+  const dueMonth = formatPaymentMonth(month.monthNumber);
+  const payment = formatCents(month.paymentCents);
+  const principal = formatCents(month.principalCents);
+  const interest = formatCents(month.interestCents);
+  const balance = formatCents(month.balanceCents);
+  return (
+    <Column
+      accessible
+      aria-label={`Payment ${month.monthNumber}, ${dueMonth}, ${payment}, principal ${principal}, interest ${interest}, balance ${balance}`}
+      style={styles.row}
+    >
+      <Row justify="space-between">
+        <AppText variant="captionBold">{dueMonth}</AppText>
+        <AppText variant="caption">{payment} payment</AppText>
+      </Row>
+      <ScheduleColumns
+        leading={
+          <AppText variant="axis" maxFontSizeMultiplier={MAXIMUM_GRAPHIC_FONT_SCALE}>
+            {month.monthNumber}
+          </AppText>
+        }
+        principal={principal}
+        interest={interest}
+        balance={balance}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingVertical: SPACING.sm } });
