@@ -13,7 +13,8 @@ import { Surface } from './Surface';
 interface OverviewCardProps {
   /** Content above the label. */
   header?: ReactNode;
-  label: string;
+  /** Text, or a control such as a month picker. */
+  label: string | ReactElement;
   value: string;
   valueColor?: ColorToken;
   valueSuffix?: string;
@@ -34,7 +35,7 @@ export function OverviewCard(props: OverviewCardProps): ReactElement {
       <Row gap="md" align="flex-start">
         <Column fills>
           {header}
-          <AppText variant="caption">{label}</AppText>
+          {typeof label === 'string' ? <AppText variant="caption">{label}</AppText> : label}
           <FigureText variant="amountLarge" color={valueColor} suffix={valueSuffix}>
             {value}
           </FigureText>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { ColorToken } from '@/constants/colors';
 
@@ -6,23 +7,43 @@ import { AppText } from './AppText';
 import { Column } from './Column';
 import { FigureText } from './FigureText';
 import { Row } from './Row';
+import { Touchable } from './Touchable';
 
 export interface Stat {
   label: string;
   value: string;
   color?: ColorToken;
+  onPress?: () => void;
 }
 
 /** Two or three labelled figures in equal columns. */
 export function StatGroup({ stats }: { stats: Stat[] }): ReactElement {
   return (
     <Row align="flex-end">
-      {stats.map(({ label, value, color }) => (
-        <Column key={label} fills accessible aria-label={`${label}, ${value}`}>
-          <AppText variant="caption">{label}</AppText>
-          <FigureText color={color}>{value}</FigureText>
-        </Column>
-      ))}
+      {stats.map(({ label, value, color, onPress }) => {
+        const statProps = {
+          accessible: true,
+          'aria-label': `${label}, ${value}`,
+          style: styles.stat,
+        };
+        const content = (
+          <Column>
+            <AppText variant="caption">{label}</AppText>
+            <FigureText color={color}>{value}</FigureText>
+          </Column>
+        );
+        return onPress ? (
+          <Touchable key={label} {...statProps} hitSlop={4} onPress={onPress}>
+            {content}
+          </Touchable>
+        ) : (
+          <View key={label} {...statProps}>
+            {content}
+          </View>
+        );
+      })}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ stat: { flex: 1 } });

@@ -11,7 +11,7 @@ export function ValueRow({
   value,
   color,
   isTotal,
-}: Stat & { isTotal?: boolean }): ReactElement {
+}: Omit<Stat, 'onPress'> & { isTotal?: boolean }): ReactElement {
   return (
     <Row gap="md" justify="space-between" accessible aria-label={`${label}, ${value}`}>
       <AppText variant={isTotal ? 'rowTitle' : 'body'}>{label}</AppText>
