@@ -18,12 +18,18 @@ export function rebuildWorklet<Worklet extends AnyFunction>(
   wrapFunction = (rebuiltFunction: AnyFunction, _original: AnyFunction): AnyFunction =>
     rebuiltFunction,
 ): Worklet {
+  const functionCache = new Map<AnyFunction, AnyFunction>();
+
   function rebuildFunction(original: AnyFunction & SerializedWorklet): AnyFunction {
+    const cachedFunction = functionCache.get(original);
+    if (cachedFunction) return cachedFunction;
     if (!original.__initData) throw new TypeError(`function ${original.name} is not a worklet`);
     const rebuiltFunction = evaluateCode(`(${original.__initData.code}\n)`).bind({
       __closure: rebuildValue(original.__closure),
     });
-    return wrapFunction(rebuiltFunction, original);
+    const wrappedFunction = wrapFunction(rebuiltFunction, original);
+    functionCache.set(original, wrappedFunction);
+    return wrappedFunction;
   }
 
   function rebuildValue(value: unknown): unknown {

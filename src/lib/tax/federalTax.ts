@@ -7,6 +7,7 @@ import type { TaxBracket, TaxRules } from './taxRules';
 
 const BENEFIT_LOWER_RATE = PARAMETERS.socialSecurityTaxation.lowerRate;
 const BENEFIT_UPPER_RATE = PARAMETERS.socialSecurityTaxation.upperRate;
+const INVESTMENT_TAX_RATE = PARAMETERS.netInvestmentIncomeTax.rate;
 
 /** Receives the intermediate amounts of `calculateFederalTax`, so that it allocates nothing. */
 export interface TaxWorksheet {
@@ -17,12 +18,6 @@ export interface TaxWorksheet {
 
 export function createTaxWorksheet(): TaxWorksheet {
   return { taxableSocialSecurity: 0, adjustedGrossIncome: 0, taxableIncome: 0 };
-}
-
-function calculateBracketTax(brackets: TaxBracket[], income: number): number {
-  let bracket = brackets[0];
-  for (let index = 1; income > bracket.upperBound; index++) bracket = brackets[index];
-  return bracket.rate * income + bracket.intercept;
 }
 
 /** 26 U.S.C. 151(d)(5)(C). */
@@ -41,28 +36,20 @@ function calculateSeniorDeduction(
   );
 }
 
-/** Stacks gains on ordinary income (26 U.S.C. 1(h)) and adds the NIIT (26 U.S.C. 1411). */
-function calculateTaxWithGains(
-  rules: TaxRules,
-  worksheet: TaxWorksheet,
-  capitalGains: number,
-  priceIndex: number,
+/** Returns the tax on the part of an income from `lowerIncome` to `upperIncome`. */
+function calculateTaxBetween(
+  brackets: TaxBracket[],
+  lowerIncome: number,
+  upperIncome: number,
 ): number {
-  const { ordinaryBrackets, capitalGainsBrackets } = rules;
-  const { taxableIncome, adjustedGrossIncome } = worksheet;
-  const ordinaryPart = taxableIncome > capitalGains ? taxableIncome - capitalGains : 0;
-
-  let tax = calculateBracketTax(ordinaryBrackets, ordinaryPart);
-  // The first capital gains bracket has a rate of 0.
-  if (taxableIncome > capitalGainsBrackets[0].upperBound) {
-    const gainsTax =
-      calculateBracketTax(capitalGainsBrackets, taxableIncome) -
-      calculateBracketTax(capitalGainsBrackets, ordinaryPart);
-    tax = Math.min(tax + gainsTax, calculateBracketTax(ordinaryBrackets, taxableIncome));
+  let tax = 0;
+  let taxedIncome = lowerIncome;
+  for (let index = 0; taxedIncome < upperIncome; index++) {
+    const { upperBound, rate } = brackets[index];
+    if (upperBound <= taxedIncome) continue;
+    tax += rate * ((upperBound < upperIncome ? upperBound : upperIncome) - taxedIncome);
+    taxedIncome = upperBound;
   }
-  const excessIncome = adjustedGrossIncome - rules.nominalInvestmentTaxThreshold / priceIndex;
-  if (excessIncome > 0)
-    tax += PARAMETERS.netInvestmentIncomeTax.rate * Math.min(capitalGains, excessIncome);
   return tax;
 }
 
@@ -104,7 +91,23 @@ export function calculateFederalTax(
   worksheet.taxableSocialSecurity = taxableBenefit;
   worksheet.adjustedGrossIncome = adjustedGrossIncome;
   worksheet.taxableIncome = taxableIncome;
-  return capitalGains > 0
-    ? calculateTaxWithGains(rules, worksheet, capitalGains, priceIndex)
-    : calculateBracketTax(rules.ordinaryBrackets, taxableIncome);
+
+  const ordinaryPart = taxableIncome > capitalGains ? taxableIncome - capitalGains : 0;
+  const { ordinaryBrackets } = rules;
+  let bracket = ordinaryBrackets[0];
+  for (let index = 1; ordinaryPart > bracket.upperBound; index++) bracket = ordinaryBrackets[index];
+  let tax = bracket.rate * ordinaryPart + bracket.intercept;
+  if (capitalGains === 0) return tax;
+
+  // Gains stack on ordinary income, starting at a rate of 0, 26 U.S.C. 1(h).
+  if (taxableIncome > rules.capitalGainsBrackets[0].upperBound) {
+    tax += Math.min(
+      calculateTaxBetween(rules.capitalGainsBrackets, ordinaryPart, taxableIncome),
+      calculateTaxBetween(ordinaryBrackets, ordinaryPart, taxableIncome),
+    );
+  }
+
+  // Net investment income tax, 26 U.S.C. 1411.
+  const excessIncome = adjustedGrossIncome - rules.nominalInvestmentTaxThreshold / priceIndex;
+  return excessIncome > 0 ? tax + INVESTMENT_TAX_RATE * Math.min(capitalGains, excessIncome) : tax;
 }

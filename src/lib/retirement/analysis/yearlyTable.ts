@@ -61,8 +61,7 @@ export function buildYearlyTable(plan: SimulationPlan, market: MarketPath): Year
       conversion: amounts.conversion,
       taxableWithdrawal: amounts.taxableWithdrawal,
       traditionalWithdrawal: amounts.traditionalWithdrawal,
-      rothWithdrawal:
-        amounts.withdrawal - amounts.taxableWithdrawal - amounts.traditionalWithdrawal,
+      rothWithdrawal: amounts.rothWithdrawal,
       tax: amounts.tax,
       penalty: amounts.penalty,
       irmaa: amounts.irmaa,

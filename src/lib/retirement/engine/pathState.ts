@@ -8,7 +8,7 @@ export interface PathState extends TaxWorksheet {
   taxable: number;
   traditional: number;
   roth: number;
-  costBasis: number;
+  nominalCostBasis: number;
   priceIndex: number;
   incomeLastYear: number;
   incomeTwoYearsAgo: number;
@@ -24,16 +24,16 @@ export interface PathState extends TaxWorksheet {
   rmd: number;
   conversion: number;
   irmaa: number;
-  withdrawal: number;
   taxableWithdrawal: number;
   traditionalWithdrawal: number;
+  rothWithdrawal: number;
   tax: number;
   penalty: number;
 
   // Starting point of the next gross-up.
   netCosts: number;
-  /** The share of one more withdrawn dollar that is left after tax and penalty. */
-  afterTaxRate: number;
+  /** Tax and penalty on one more dollar of withdrawn gains or ordinary income. */
+  marginalRate: number;
 }
 
 export function createPathState({ balances, taxableCostBasisPct }: SimulationPlan): PathState {
@@ -41,7 +41,7 @@ export function createPathState({ balances, taxableCostBasisPct }: SimulationPla
     taxable: balances.taxable,
     traditional: balances.traditional,
     roth: balances.roth,
-    costBasis: (balances.taxable * taxableCostBasisPct) / 100,
+    nominalCostBasis: (balances.taxable * taxableCostBasisPct) / 100,
     priceIndex: 1,
     incomeLastYear: 0,
     incomeTwoYearsAgo: 0,
@@ -52,13 +52,13 @@ export function createPathState({ balances, taxableCostBasisPct }: SimulationPla
     rmd: 0,
     conversion: 0,
     irmaa: 0,
-    withdrawal: 0,
     taxableWithdrawal: 0,
     traditionalWithdrawal: 0,
+    rothWithdrawal: 0,
     tax: 0,
     penalty: 0,
     netCosts: 0,
-    afterTaxRate: 1,
+    marginalRate: 0,
     taxableSocialSecurity: 0,
     adjustedGrossIncome: 0,
     taxableIncome: 0,
