@@ -6,8 +6,11 @@ module.exports = function convertDynamicImport({ template }) {
       CallExpression(path) {
         if (path.node.callee.type !== 'Import') return;
         const [specifier] = path.node.arguments;
+        // A CommonJS module is also its own default export.
         path.replaceWith(
-          template.expression.ast`Promise.resolve().then(() => require(${specifier}))`,
+          template.expression.ast`Promise.resolve()
+            .then(() => require(${specifier}))
+            .then((loaded) => (loaded.__esModule ? loaded : { ...loaded, default: loaded }))`,
         );
       },
     },

@@ -11,7 +11,7 @@ interface AppLockState {
   isAuthenticating: boolean;
 }
 
-export type AuthenticationResult = 'accepted' | 'rejected' | 'noPasscode';
+type AuthenticationResult = 'accepted' | 'rejected' | 'noPasscode';
 
 export const useAppLockStore = create<AppLockState>()(() => ({
   isEnabled: false,
@@ -58,21 +58,19 @@ export async function unlockApp(deviceLock: DeviceLock): Promise<void> {
   }
 }
 
-/**
- * Changes the setting after authentication. Without a passcode it can only be turned off.
- * Rejects when the setting cannot be saved.
- */
-export async function setAppLockEnabled(
-  deviceLock: DeviceLock,
-  isEnabled: boolean,
-): Promise<AuthenticationResult> {
-  const result = await requestAuthentication(
-    deviceLock,
-    `Turn ${isEnabled ? 'on' : 'off'} app lock`,
-  );
-  if (result === 'accepted' || (result === 'noPasscode' && !isEnabled)) {
+/** Changes the setting after authentication. Without a passcode it can only be turned off. */
+export async function setAppLockEnabled(deviceLock: DeviceLock, isEnabled: boolean): Promise<void> {
+  const promptMessage = isEnabled ? 'Turn on app lock' : 'Turn off app lock';
+  const result = await requestAuthentication(deviceLock, promptMessage);
+  if (result === 'rejected') return;
+  if (result === 'noPasscode' && isEnabled) {
+    showSnackbar({ text: 'Set a passcode in your phone’s settings first.', isError: true });
+    return;
+  }
+  try {
     await deviceLock.saveLockSetting(isEnabled);
     useAppLockStore.setState({ isEnabled });
+  } catch {
+    showSnackbar({ text: 'App lock couldn’t be changed. Please try again.', isError: true });
   }
-  return result;
 }

@@ -8,4 +8,6 @@ export interface SharedFile {
 export interface FileSharer {
   /** Opens the system share sheet for `file`. */
   shareFile(file: SharedFile): Promise<void>;
+  /** Deletes the copy of the last shared file, in a sharer that keeps one. */
+  deleteCachedFiles?(): void;
 }

@@ -4,12 +4,19 @@ import { shareAsync } from 'expo-sharing';
 import { runWithLockSuspended } from '../app-lock/lockSuspension';
 import type { FileSharer } from './fileSharer';
 
+const directory = new Directory(Paths.cache, 'shared-files');
+
+function deleteCachedFiles(): void {
+  if (directory.exists) directory.delete();
+}
+
 export const nativeFileSharer: FileSharer = {
+  deleteCachedFiles,
+
   async shareFile({ fileName, mimeType, contents }) {
     // On Android the receiving app can read the file after shareAsync resolves, so each file is
     // deleted by the next share.
-    const directory = new Directory(Paths.cache, 'shared-files');
-    if (directory.exists) directory.delete();
+    deleteCachedFiles();
     directory.create();
 
     const file = new File(directory, fileName);

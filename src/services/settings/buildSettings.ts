@@ -1,13 +1,12 @@
 import Constants from 'expo-constants';
 
-/** Values fixed at build time. `app.config.ts` validates them; a build may omit the optional ones. */
-export interface BuildSettings {
+import type { PublisherSettings } from './publisherSettings';
+
+export interface BuildSettings extends PublisherSettings {
   appVersion: string;
-  supportEmail?: string;
-  termsUrl?: string;
-  privacyUrl?: string;
 }
 
+/** Reads the values that `app.config.ts` validated at build time. */
 export function readBuildSettings(): BuildSettings {
   return { appVersion: Constants.expoConfig?.version, ...Constants.expoConfig?.extra?.publisher };
 }

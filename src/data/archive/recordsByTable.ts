@@ -1,0 +1,42 @@
+import { RECORDS_PER_FILE } from '@/lib/archive/archiveFormat';
+
+import type { SqlReader, SqlWriter } from '../database/database';
+import { listRecords } from '../records/readRecords';
+import type { IdentifiedRecord, RecordTable } from '../records/recordTable';
+import { deleteRecordsWhere, saveRecords } from '../records/writeRecords';
+
+export type RecordsByTable = Map<RecordTable, IdentifiedRecord[]>;
+
+export function getTableRecords<Entity extends IdentifiedRecord>(
+  recordsByTable: RecordsByTable,
+  table: RecordTable<Entity>,
+): Entity[] {
+  return (recordsByTable.get(table) ?? []) as Entity[];
+}
+
+/** Reads each table in insertion order, which a restore into an empty database then repeats. */
+export async function readAllRecords(
+  reader: SqlReader,
+  tables: readonly RecordTable[],
+): Promise<RecordsByTable> {
+  const recordsByTable: RecordsByTable = new Map();
+  for (const table of tables) {
+    recordsByTable.set(table, await listRecords(reader, table, 'ORDER BY rowid'));
+  }
+  return recordsByTable;
+}
+
+/** Replaces each table's records as a user's edit, so that other devices sync to the result. */
+export async function replaceAllRecords(
+  writer: SqlWriter,
+  recordsByTable: RecordsByTable,
+): Promise<void> {
+  for (const [table, records] of recordsByTable) {
+    await deleteRecordsWhere(writer, table, 'id NOT IN (SELECT value FROM json_each(?))', [
+      JSON.stringify(records.map(({ id }) => id)),
+    ]);
+    for (let startIndex = 0; startIndex < records.length; startIndex += RECORDS_PER_FILE) {
+      await saveRecords(writer, table, records.slice(startIndex, startIndex + RECORDS_PER_FILE));
+    }
+  }
+}
