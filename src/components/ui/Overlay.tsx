@@ -1,9 +1,10 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent, useId, useLayoutEffect, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Platform, Pressable, StyleSheet } from 'react-native';
+import { useId, useLayoutEffect, type ReactNode } from 'react';
+import { Keyboard, Pressable, StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { MOTION } from '@/constants/motion';
+import { useBackButton } from '@/hooks/app/useBackButton';
 import { useTheme } from '@/hooks/app/useTheme';
 import { removeOverlay, setOverlay } from '@/stores/overlayStore';
 
@@ -22,7 +23,7 @@ export function Overlay({ onDismiss, children }: OverlayProps): null {
   const id = useId();
   const isFocused = useIsFocused();
   const { colors } = useTheme();
-  const dismissOverlay = useEffectEvent(onDismiss);
+  useBackButton(onDismiss);
 
   useLayoutEffect(() => {
     if (!isFocused) return undefined;
@@ -44,15 +45,6 @@ export function Overlay({ onDismiss, children }: OverlayProps): null {
       </Animated.View>,
     );
   }, [id, isFocused, colors, onDismiss, children]);
-
-  useEffect(() => {
-    if (!isFocused || Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      dismissOverlay();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isFocused]);
 
   return null;
 }

@@ -1,0 +1,17 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** Handles Android's back button while the calling screen has focus. The latest caller wins. */
+export function useBackButton(onPress: () => void): void {
+  const isFocused = useIsFocused();
+  const handlePress = useEffectEvent(onPress);
+  useEffect(() => {
+    if (!isFocused || Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handlePress();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isFocused]);
+}
