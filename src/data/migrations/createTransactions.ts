@@ -36,7 +36,9 @@ export const CREATE_TRANSACTIONS = `
   CREATE INDEX transactionsByAccount ON transactions (
     accountId, date, amountCents, splits, isTransfer, categoryId, tags, hasNonAsciiText, searchText
   );
-  CREATE INDEX splitTransactionsByAccount ON transactions (accountId, date) WHERE splits IS NOT NULL;
+  CREATE INDEX splitTransactionsByAccount ON transactions (
+    accountId, date, amountCents, splits, isTransfer, id, hasNonAsciiText, searchText
+  ) WHERE splits IS NOT NULL;
   CREATE INDEX transactionsByAmount ON transactions (amountCents, unixepoch(date), accountId);
   CREATE INDEX transactionsByImportBatch ON transactions (importBatchId);
   CREATE INDEX transactionsByDate ON transactions (date);

@@ -32,7 +32,7 @@ const SPLIT_PARTS: LineSource = {
   categoryId: `part.value ->> 'categoryId'`,
   tags: `CAST(part.value ->> 'tags' AS TEXT)`,
   searchText: `CAST(searchText || ' ' || lower(trim(part.value ->> 'tags', '[]"')) AS TEXT)`,
-  hasNonAsciiText: 'CAST(true AS INTEGER)',
+  hasNonAsciiText: 'CAST(hasNonAsciiText OR length(splits) < octet_length(splits) AS INTEGER)',
 };
 
 /**
@@ -40,15 +40,6 @@ const SPLIT_PARTS: LineSource = {
  * `likelihood` tells the planner that an account has many rows, so a lookup by id uses its own index.
  */
 function formatLineSelect(source: LineSource): string {
-  const kind = `
-    CASE
-      WHEN transactions.isTransfer THEN 'transfer'
-      WHEN categories."group" IN ('transfer', 'income') THEN categories."group"
-      WHEN categories."group" IS NOT NULL THEN 'spending'
-      WHEN accounts.type IN ('${TRANSFER_ACCOUNT_TYPES.join("', '")}') THEN 'transfer'
-      WHEN ${source.amountCents} > 0 AND accounts.type <> 'creditCard' THEN 'income'
-      ELSE 'spending'
-    END`;
   return `
     SELECT
       transactions.id AS transactionId,
@@ -61,14 +52,24 @@ function formatLineSelect(source: LineSource): string {
       ${source.hasNonAsciiText} AS hasNonAsciiText,
       categories.id AS categoryId,
       categories."group" AS categoryGroup,
-      ${kind} AS kind,
-      ${kind} = 'transfer' AS isTransfer
+      accounts.type AS accountType,
+      transactions.isTransfer AS isMarkedTransfer
     FROM accounts
     CROSS JOIN transactions ON likelihood(transactions.accountId = accounts.id, 0.01)
     ${source.join}
     LEFT JOIN categories ON categories.id = ${source.categoryId}
     WHERE ${source.condition}`;
 }
+
+const KIND_SQL = `
+  CASE
+    WHEN isMarkedTransfer THEN 'transfer'
+    WHEN categoryGroup IN ('transfer', 'income') THEN categoryGroup
+    WHEN categoryGroup IS NOT NULL THEN 'spending'
+    WHEN accountType IN ('${TRANSFER_ACCOUNT_TYPES.join("', '")}') THEN 'transfer'
+    WHEN amountCents > 0 AND accountType <> 'creditCard' THEN 'income'
+    ELSE 'spending'
+  END`;
 
 /**
  * A SELECT with one row per line: each part of a split, or else the transaction itself.
@@ -80,5 +81,6 @@ function formatLineSelect(source: LineSource): string {
  *   is `income`, except on a credit card, where it is a refund.
  * - `isTransfer` is 1 when `kind` is `transfer`.
  */
-export const TRANSACTION_LINES_SQL = `${formatLineSelect(WHOLE_TRANSACTIONS)}
-  UNION ALL ${formatLineSelect(SPLIT_PARTS)}`;
+export const TRANSACTION_LINES_SQL = `
+  SELECT *, ${KIND_SQL} AS kind, ${KIND_SQL} = 'transfer' AS isTransfer
+  FROM (${formatLineSelect(WHOLE_TRANSACTIONS)} UNION ALL ${formatLineSelect(SPLIT_PARTS)})`;

@@ -13,6 +13,8 @@ import { TRANSACTION_LINES_SQL } from './transactionLines';
 import { transactionTable } from './transactionTable';
 
 const PAGE_LINE_COUNT = 60;
+const RECENT_DAY_COUNT = 120;
+const MAXIMUM_DATE = '9999-12-31';
 
 interface MatchedLine {
   transactionId: string;
@@ -55,6 +57,29 @@ function listMatchedLines(
   );
 }
 
+/** Searches the most recent days first, so a common filter sorts few lines. */
+async function listNewestLines(
+  reader: SqlReader,
+  filter: ResolvedFilter,
+  lineCount: number,
+): Promise<MatchedLine[]> {
+  const [{ lastDate }] = await reader.queryRows<{ lastDate: CalendarDate | null }>(
+    'SELECT max(date) AS lastDate FROM transactions WHERE date <= ?',
+    [filter.endDate ?? MAXIMUM_DATE],
+  );
+  if (lastDate === null) return [];
+  const startDate = addDaysToDate(lastDate, -RECENT_DAY_COUNT);
+  if (filter.startDate && filter.startDate >= startDate)
+    return listMatchedLines(reader, filter, lineCount);
+
+  const recentLines = await listMatchedLines(reader, { ...filter, startDate }, lineCount);
+  if (recentLines.length === lineCount) return recentLines;
+  const olderFilter = { ...filter, endDate: addDaysToDate(startDate, -1) };
+  return recentLines.concat(
+    await listMatchedLines(reader, olderFilter, lineCount - recentLines.length),
+  );
+}
+
 async function loadEntries(reader: SqlReader, lines: MatchedLine[]): Promise<TransactionEntry[]> {
   const linesByTransactionId = group(lines, ({ transactionId }) => transactionId);
   const transactions = await listTransactionsByIds(reader, [...linesByTransactionId.keys()]);
@@ -87,7 +112,7 @@ export async function loadTransactionPage(
   filter: ResolvedFilter,
   lineCount = PAGE_LINE_COUNT,
 ): Promise<TransactionPage> {
-  const lines = await listMatchedLines(reader, filter, lineCount);
+  const lines = await listNewestLines(reader, filter, lineCount);
   if (lines.length < lineCount)
     return { entries: await loadEntries(reader, lines), nextEndDate: null };
 
@@ -113,6 +138,38 @@ export async function listTransactionEntries(
   limit: number,
 ): Promise<TransactionEntry[]> {
   // The extra lines make up for splits, which have several lines each.
-  const lines = await listMatchedLines(reader, filter, limit + PAGE_LINE_COUNT);
+  const lines = await listNewestLines(reader, filter, limit + PAGE_LINE_COUNT);
   return (await loadEntries(reader, lines)).slice(0, limit);
+}
+
+export async function findTransactionEntry(
+  reader: SqlReader,
+  id: string,
+): Promise<TransactionEntry | null> {
+  const entries = await loadEntries(
+    reader,
+    await listMatchedLines(reader, { transactionIds: [id] }),
+  );
+  return entries[0] ?? null;
+}
+
+export async function listTransactionIds(
+  reader: SqlReader,
+  filter: ResolvedFilter,
+): Promise<string[]> {
+  const { sql, parameters } = buildFilterCondition(filter);
+  const [{ ids }] = await reader.queryRows<{ ids: string }>(
+    `SELECT json_group_array(DISTINCT transactionId) AS ids FROM (${TRANSACTION_LINES_SQL}) WHERE ${sql}`,
+    parameters,
+  );
+  return JSON.parse(ids);
+}
+
+/** Lists the tags in use, most used first. */
+export async function listTags(reader: SqlReader): Promise<string[]> {
+  const rows = await reader.queryRows<{ tag: string }>(
+    `SELECT tag.value AS tag FROM (${TRANSACTION_LINES_SQL}) CROSS JOIN json_each(tags) AS tag
+     WHERE tags <> '[]' GROUP BY tag.value ORDER BY count(*) DESC, tag.value`,
+  );
+  return rows.map(({ tag }) => tag);
 }

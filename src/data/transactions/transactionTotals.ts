@@ -22,14 +22,18 @@ export async function listCurrencyTotals(
     'SELECT currency FROM accounts GROUP BY currency ORDER BY count(*) DESC',
   );
   const totals: CurrencyTotal[] = [];
-  // One query per currency avoids GROUP BY, which would sort every line.
+  // One query per currency avoids GROUP BY, which would sort every line. LIMIT keeps the
+  // condition in the subquery; without it, SQLite tests each matching line twice.
   for (const { currency } of currencies) {
     const [total] = await reader.queryRows<Omit<CurrencyTotal, 'currency'>>(
       `SELECT
          count(*) - count(splitTransactionId) + count(DISTINCT splitTransactionId) AS transactionCount,
          total(amountCents) FILTER (WHERE amountCents > 0) AS inflowCents,
          total(-amountCents) FILTER (WHERE amountCents < 0) AS outflowCents
-       FROM (${TRANSACTION_LINES_SQL}) WHERE currency = ? AND ${sql}`,
+       FROM (
+         SELECT amountCents, splitTransactionId FROM (${TRANSACTION_LINES_SQL})
+         WHERE currency = ? AND ${sql} LIMIT -1
+       )`,
       [currency, ...parameters],
     );
     if (total.transactionCount > 0) totals.push({ currency, ...total });

@@ -41,3 +41,10 @@ export type Category = z.infer<typeof categorySchema>;
 export function isSpendingGroup(group: CategoryGroup): group is SpendingGroup {
   return group !== 'income' && group !== 'transfer';
 }
+
+/** Lists every group, with the likeliest for a transaction in that direction first. */
+export function listGroupsByLikelihood(isInflow: boolean): CategoryGroup[] {
+  return isInflow
+    ? ['income', 'transfer', 'essentials', 'extras', 'fixed']
+    : ['essentials', 'extras', 'fixed', 'transfer', 'income'];
+}
