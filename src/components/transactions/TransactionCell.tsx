@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { getToday } from '@/hooks/app/useToday';
@@ -10,6 +9,7 @@ import type { TransactionEntry } from '@/lib/transactions/transactionEntry';
 import { AppText } from '../ui/AppText';
 import { ListCell, type ListCellProps } from '../ui/ListCell';
 import { getAmountColor, getCategoryAppearance, getPayeeLabel } from './entryAppearance';
+import { openTransaction } from './openTransaction';
 
 interface TransactionCellProps extends Partial<ListCellProps> {
   entry: TransactionEntry;
@@ -55,12 +55,7 @@ export function TransactionCell({
       valueCaption={
         isPartlyMatched && `of ${formatCents(Math.abs(transaction.amountCents), { currency })}`
       }
-      onPress={() =>
-        router.push({
-          pathname: '/transactions/[transactionId]',
-          params: { transactionId: transaction.id },
-        })
-      }
+      onPress={() => openTransaction(transaction.id)}
       {...cellProps}
     />
   );
