@@ -1,5 +1,5 @@
 import { createReleaseBilling } from './billing/createReleaseBilling';
-import { createUnavailableCloudStore } from './cloud/unavailableCloudStore';
+import { createReleaseCloudStore } from './cloud/createReleaseCloudStore';
 import { createDeviceServices } from './createDeviceServices';
 import { openDeviceDatabase } from './database/openDeviceDatabase';
 import { createConfiguredQuoteSource } from './quotes/createConfiguredQuoteSource';
@@ -11,7 +11,7 @@ export async function createReleaseServices(): Promise<Services> {
     ...createDeviceServices(),
     billing: createReleaseBilling(),
     buildSettings: readBuildSettings(),
-    cloudStore: createUnavailableCloudStore('iCloud'),
+    cloudStore: createReleaseCloudStore(),
     database: await openDeviceDatabase(),
     quoteSource: createConfiguredQuoteSource(),
   };

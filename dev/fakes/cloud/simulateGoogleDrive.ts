@@ -7,6 +7,7 @@ export const FAKE_RECOVERY_CODE =
 
 /** Gives the fake cloud Android's consent step and recovery code, and signs it out. */
 export function simulateGoogleDrive(store: FakeCloudStore): void {
+  let isCodeSaved = false;
   store.setConditions({ accountId: null });
   store.provider = 'Google Drive';
   store.requestAccess = async () => store.setConditions({ accountId: 'account-a' });
@@ -16,7 +17,12 @@ export function simulateGoogleDrive(store: FakeCloudStore): void {
       const key = parseRecoveryCode(code);
       const isAccepted = key !== null && formatRecoveryCode(key) === FAKE_RECOVERY_CODE;
       if (isAccepted) store.setConditions({ isKeyMissing: false });
+      isCodeSaved ||= isAccepted;
       return isAccepted;
+    },
+    isCodeUnsaved: async () => !isCodeSaved,
+    async markCodeSaved() {
+      isCodeSaved = true;
     },
   };
 }

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/app/useTheme';
 import { runSyncAction } from '@/hooks/sync/runSyncAction';
+import { useSyncCoordinator } from '@/hooks/sync/useSyncCoordinator';
 
 import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
@@ -18,10 +19,16 @@ interface RecoveryCodeSheetProps {
 
 export function RecoveryCodeSheet({ code, onClose }: RecoveryCodeSheetProps): ReactElement {
   const { colors } = useTheme();
+  const { markRecoveryCodeSaved } = useSyncCoordinator();
   const [isCopied, setIsCopied] = useState(false);
 
   async function copyCode(): Promise<void> {
     setIsCopied(await Clipboard.setStringAsync(code));
+  }
+
+  function confirmSaved(): void {
+    void runSyncAction(markRecoveryCodeSaved);
+    onClose();
   }
 
   return (
@@ -48,7 +55,7 @@ export function RecoveryCodeSheet({ code, onClose }: RecoveryCodeSheetProps): Re
         variant="secondary"
         onPress={() => void runSyncAction(copyCode)}
       />
-      <ActionButton label="I’ve saved it" onPress={onClose} />
+      <ActionButton label="I’ve saved it" onPress={confirmSaved} />
     </Sheet>
   );
 }

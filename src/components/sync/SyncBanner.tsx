@@ -18,24 +18,26 @@ const OPEN_SYNC_ACTION: Action = {
   onPress: () => router.push('/settings/sync'),
 };
 
-/** Says that the app is local-only or restoring. It renders nothing while sync works. */
+/** Says that the app is local-only, restoring or needs the user. Otherwise it renders nothing. */
 export function SyncBanner(): ReactElement {
-  const { title, message, icon, tone, activity, problem } = useSyncSummary();
+  const { title, message, icon, tone, activity, problem, isRecoveryCodeUnsaved } = useSyncSummary();
   const { requestAccess } = useServices().cloudStore;
-  const { recoveryCode, turnOnSync, hideRecoveryCode } = useSyncSetup();
+  const { recoveryCode, turnOnSync, showRecoveryCode, hideRecoveryCode } = useSyncSetup();
 
-  const isRestoring = activity === 'restoring';
+  const statusProps = { title, message, icon, tone };
   const canTurnOn = problem === 'signedOut' && requestAccess !== undefined;
   const action = canTurnOn ? { label: 'Turn on sync', onPress: turnOnSync } : OPEN_SYNC_ACTION;
   return (
     <>
-      {(isRestoring || !PROBLEMS_WITHOUT_BANNER.includes(problem)) && (
+      {activity === 'restoring' && <Banner {...statusProps} />}
+      {!PROBLEMS_WITHOUT_BANNER.includes(problem) && <Banner {...statusProps} action={action} />}
+      {problem === null && isRecoveryCodeUnsaved && (
         <Banner
-          tone={tone}
-          icon={icon}
-          title={title}
-          message={message}
-          action={isRestoring ? undefined : action}
+          tone="info"
+          icon="key-outline"
+          title="Save your recovery code"
+          message="You may need it to get your data back on a new phone."
+          action={{ label: 'Show code', onPress: showRecoveryCode }}
         />
       )}
       {recoveryCode !== null && (

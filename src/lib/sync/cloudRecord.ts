@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { parseJson } from './parseJson';
+
 /** Increase it when a released record schema changes, so that older apps leave the records alone. */
 export const RECORD_FORMAT_VERSION = 1;
 
@@ -17,6 +19,10 @@ export const cloudRecordSchema = z.object({
 export type CloudRecord = z.infer<typeof cloudRecordSchema>;
 
 export type RecordKey = Pick<CloudRecord, 'tableName' | 'id'>;
+
+export function parseCloudRecord(text: string): CloudRecord | undefined {
+  return cloudRecordSchema.safeParse(parseJson(text)).data;
+}
 
 export function formatRecordKey({ tableName, id }: RecordKey): string {
   return `${tableName}/${id}`;

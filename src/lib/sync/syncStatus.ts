@@ -31,6 +31,8 @@ export interface SyncStatus {
   queuedCount: number;
   /** Whether the cloud holds data that this version of the app cannot read. */
   hasUnreadableData: boolean;
+  /** Whether the user has yet to save the code that unlocks the cloud copy. */
+  isRecoveryCodeUnsaved: boolean;
   /** Epoch milliseconds. */
   lastSyncedAt: number | null;
 }
@@ -42,6 +44,7 @@ export const INITIAL_SYNC_STATUS: SyncStatus = {
   providerCode: null,
   queuedCount: 0,
   hasUnreadableData: false,
+  isRecoveryCodeUnsaved: false,
   lastSyncedAt: null,
 };
 

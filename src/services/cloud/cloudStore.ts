@@ -26,6 +26,9 @@ export interface KeyRecovery {
   getRecoveryCode(): Promise<string | null>;
   /** @returns `false` when `code` is not a key that the last pull lacked. */
   addRecoveryCode(code: string): Promise<boolean>;
+  /** Whether the user has neither typed the current code nor said that they saved it. */
+  isCodeUnsaved(): Promise<boolean>;
+  markCodeSaved(): Promise<void>;
 }
 
 /**

@@ -20,7 +20,8 @@ export async function runSync(context: SyncContext): Promise<void> {
     if (lastSyncedAt === null)
       reportStatus({ activity: 'restoring', restoredCount, problem: null });
   });
-  reportStatus({ activity: 'syncing' });
+  const isRecoveryCodeUnsaved = (await cloudStore.keyRecovery?.isCodeUnsaved()) ?? false;
+  reportStatus({ activity: 'syncing', isRecoveryCodeUnsaved });
   // A push that lost to another device's version leaves that version to pull.
   if (await pushChanges(context)) await pullChanges(context);
   await syncImages(context);

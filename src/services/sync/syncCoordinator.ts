@@ -14,6 +14,7 @@ export interface SyncCoordinator extends Omit<SyncScheduler, 'runBetweenSyncs'> 
   approveUpload(): Promise<void>;
   /** Answers `keyMissing` without the code: deletes the cloud copy and uploads this device's data. */
   replaceCloudCopy(): Promise<void>;
+  markRecoveryCodeSaved(): Promise<void>;
   /**
    * Runs `eraseLocalData` while no sync runs, and resets the queue and cursor.
    *
@@ -74,6 +75,11 @@ export function createSyncCoordinator(dependencies: SyncDependencies): SyncCoord
         await deleteCloudCopy();
         await resumeSync({ cursor: null });
       }),
+
+    async markRecoveryCodeSaved() {
+      await cloudStore.keyRecovery?.markCodeSaved();
+      dependencies.reportStatus({ isRecoveryCodeUnsaved: false });
+    },
 
     eraseData: (scope, eraseLocalData) =>
       applyDecision(async () => {
