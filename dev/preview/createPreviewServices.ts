@@ -3,6 +3,7 @@ import canvasKitAsset from 'canvaskit-wasm/bin/full/canvaskit.wasm';
 import { Asset } from 'expo-asset';
 
 import type { DeviceServices } from '@/services/services';
+import { createWorkerPool } from '@/services/simulation/workerPool';
 
 import { devConnectivity } from '../devConnectivity';
 import { TextDatePicker } from '../fakes/TextDatePicker';
@@ -10,6 +11,7 @@ import { openBrowserImageStore } from './browserImageStore';
 import { browserFilePicker } from './browserFilePicker';
 import { downloadFileSharer } from './downloadFileSharer';
 import { previewDeviceLock } from './previewDeviceLock';
+import { webWorkerThread } from './webWorkerThread';
 
 /** Loads Skia for the browser, and returns stand-ins for the phone's features. */
 export async function createPreviewServices(): Promise<DeviceServices> {
@@ -21,5 +23,6 @@ export async function createPreviewServices(): Promise<DeviceServices> {
     filePicker: browserFilePicker,
     fileSharer: downloadFileSharer,
     imageStore: await openBrowserImageStore(),
+    simulationWorker: createWorkerPool(() => webWorkerThread),
   };
 }

@@ -5,6 +5,8 @@ import { nativeFilePicker } from './filePicker/nativeFilePicker';
 import { nativeFileSharer } from './fileSharer/nativeFileSharer';
 import { createNativeImageStore } from './images/nativeImageStore';
 import type { DeviceServices } from './services';
+import { createWorkerPool } from './simulation/workerPool';
+import { createWorkletThread } from './simulation/workletThread';
 
 export function createDeviceServices(): DeviceServices {
   return {
@@ -14,5 +16,6 @@ export function createDeviceServices(): DeviceServices {
     filePicker: nativeFilePicker,
     fileSharer: nativeFileSharer,
     imageStore: createNativeImageStore(),
+    simulationWorker: createWorkerPool(createWorkletThread),
   };
 }

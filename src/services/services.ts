@@ -10,6 +10,7 @@ import type { FileSharer } from './fileSharer/fileSharer';
 import type { ImageStore } from './images/imageStore';
 import type { BuildSettings } from './settings/buildSettings';
 import type { QuoteSource } from './quotes/quoteSource';
+import type { SimulationWorker } from './simulation/simulationWorker';
 
 /** Features of the phone that the browser preview and tests replace with stand-ins. */
 export interface DeviceServices {
@@ -19,6 +20,7 @@ export interface DeviceServices {
   filePicker: FilePicker;
   fileSharer: FileSharer;
   imageStore: ImageStore;
+  simulationWorker: SimulationWorker;
 }
 
 /** Everything that an entry point hands to the app. */

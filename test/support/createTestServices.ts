@@ -6,6 +6,7 @@ import { createFakeConnectivity } from '@dev/fakes/fakeConnectivity';
 import { createFakeDeviceLock } from '@dev/fakes/fakeDeviceLock';
 import { createFakeFilePicker } from '@dev/fakes/fakeFilePicker';
 import { createFakeQuoteSource } from '@dev/fakes/fakeQuoteSource';
+import { runJobDirectly } from '@dev/fakes/runJobDirectly';
 import { TextDatePicker } from '@dev/fakes/TextDatePicker';
 
 import { createMemoryImageStore } from './memoryImageStore';
@@ -24,5 +25,6 @@ export async function createTestServices(): Promise<Services> {
     fileSharer: { shareFile: jest.fn() },
     imageStore: createMemoryImageStore(),
     quoteSource: createFakeQuoteSource(),
+    simulationWorker: { runJob: (job, { onProgress }) => runJobDirectly(job, onProgress) },
   };
 }

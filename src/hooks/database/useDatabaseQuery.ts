@@ -59,6 +59,7 @@ export async function refetchTableQueries(
   tableNames: string[],
 ): Promise<void> {
   function isAffected(query: Query): boolean {
+    if (query.meta?.readsDatabase === false) return false;
     const sqlText = (query.state.data as Partial<TracedValue<unknown>> | undefined)?.sqlText;
     return sqlText === undefined || tableNames.some((name) => sqlText.includes(name));
   }

@@ -44,6 +44,12 @@ const claimAgeSchema = createIntegerSchema('an age', 62, 70);
 const yearSchema = createIntegerSchema('a year', 1900, 2300);
 const sharePctSchema = createPercentSchema(0, 100);
 
+export const spouseSchema = z.object({
+  birthYear: yearSchema,
+  ssClaimAge: claimAgeSchema,
+  ssMonthlyAtFRA: monthlyAmountSchema,
+});
+
 export const pensionSchema = z.object({
   start: ageSchema,
   monthly: monthlyAmountSchema,
@@ -102,14 +108,7 @@ export const planInputsSchema = z.object({
   floorMonthly: monthlyAmountSchema.nullable().default(null),
   ssClaimAge: claimAgeSchema.default(67),
   ssMonthlyAtFRA: monthlyAmountSchema.default(0),
-  spouse: z
-    .object({
-      birthYear: yearSchema,
-      ssClaimAge: claimAgeSchema,
-      ssMonthlyAtFRA: monthlyAmountSchema,
-    })
-    .nullable()
-    .default(null),
+  spouse: spouseSchema.nullable().default(null),
   survivor: z
     .object({ startAge: adultAgeSchema, spendingPct: sharePctSchema })
     .nullable()

@@ -28,7 +28,7 @@ export type JobRunner = <Name extends JobName>(
   onProgress: (progress: JobProgress<Name>) => void,
 ) => Promise<JobResult<Name>>;
 
-interface AnalysisOptions {
+export interface AnalysisOptions {
   pathCount?: number;
   onProgress?: (fraction: number) => void;
   onStage?: (analysis: PartialAnalysis) => void;

@@ -1,0 +1,64 @@
+import { getDayOfYear, getDaysInYear } from 'date-fns';
+
+import { convertToLocalDate, getYearOfDate, type CalendarDate } from '../dates/calendarDate';
+import { convertToCents } from '../money/cents';
+import { buildYearlyTable } from '../retirement/analysis/yearlyTable';
+import { buildMeanMarketPath } from '../retirement/engine/marketPath';
+import type { SimulationPlan } from '../retirement/plan';
+import type { CentsBySource, PlannedYear, Withdrawal } from './withdrawal';
+
+export interface WithdrawalYear {
+  year: number;
+  /** The share of the year that has passed. */
+  elapsedFraction: number;
+  planned: CentsBySource;
+  actual: CentsBySource;
+  withdrawals: Withdrawal[];
+}
+
+/** Returns what the plan takes from savings, tax included, in a run that starts in `year`. */
+export function calculatePlannedWithdrawals(plan: SimulationPlan, year: number): CentsBySource {
+  const oneYearPlan = { ...plan, startYear: year, endAge: year - plan.birthYear };
+  const [row] = buildYearlyTable(oneYearPlan, buildMeanMarketPath(oneYearPlan));
+  return {
+    taxable: convertToCents(row.taxableWithdrawal),
+    traditional: convertToCents(row.traditionalWithdrawal + row.rmd),
+    roth: convertToCents(row.rothWithdrawal),
+  };
+}
+
+function sumBySource(withdrawals: Withdrawal[]): CentsBySource {
+  const totals = { taxable: 0, traditional: 0, roth: 0 };
+  for (const { source, amountCents } of withdrawals) totals[source] += amountCents;
+  return totals;
+}
+
+/** Lists the current year and each year with a withdrawal, latest first. */
+export function listWithdrawalYears(
+  plan: SimulationPlan,
+  allWithdrawals: Withdrawal[],
+  plannedYears: PlannedYear[],
+  today: CalendarDate,
+): WithdrawalYear[] {
+  const currentYear = getYearOfDate(today);
+  const years = new Set([currentYear, ...allWithdrawals.map(({ date }) => getYearOfDate(date))]);
+  const localToday = convertToLocalDate(today);
+
+  return [...years]
+    .sort((left, right) => right - left)
+    .map((year) => {
+      const withdrawals = allWithdrawals.filter(({ date }) => getYearOfDate(date) === year);
+      const storedYear =
+        withdrawals.length > 0
+          ? plannedYears.find((plannedYear) => plannedYear.year === year)
+          : undefined;
+      return {
+        year,
+        elapsedFraction:
+          year === currentYear ? getDayOfYear(localToday) / getDaysInYear(localToday) : 1,
+        planned: storedYear?.centsBySource ?? calculatePlannedWithdrawals(plan, year),
+        actual: sumBySource(withdrawals),
+        withdrawals,
+      };
+    });
+}

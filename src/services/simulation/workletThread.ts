@@ -1,0 +1,53 @@
+import {
+  createSynchronizable,
+  createWorkletRuntime,
+  runOnRuntimeAsync,
+  scheduleOnRN,
+  type Synchronizable,
+} from 'react-native-worklets';
+
+import {
+  executeJob,
+  type Job,
+  type JobName,
+  type JobProgress,
+  type JobResult,
+} from '@/lib/retirement/analysis/jobs';
+
+import type { JobOptions, SimulationWorker } from './simulationWorker';
+
+function executeJobOnRuntime<Name extends JobName>(
+  job: Job<Name>,
+  isCancelled: Synchronizable<boolean>,
+  onProgress: (progress: JobProgress<Name>) => void,
+): JobResult<Name> {
+  'worklet';
+  return executeJob(job, (progress) => {
+    if (isCancelled.getDirty()) throw new Error(`job ${job.name} was cancelled`);
+    scheduleOnRN(onProgress, progress);
+  });
+}
+
+/** Creates a worklet runtime, which has its own thread and heap. */
+export function createWorkletThread(): SimulationWorker {
+  // A job requests no animation frames, and the default rate would wake the idle thread every 16 ms.
+  const runtime = createWorkletRuntime({ name: 'simulation', animationQueuePollingRate: 60_000 });
+  return {
+    async runJob<Name extends JobName>(job: Job<Name>, { signal, onProgress }: JobOptions<Name>) {
+      const isCancelled = createSynchronizable(false);
+      const cancelJob = (): void => isCancelled.setBlocking(true);
+      signal.addEventListener('abort', cancelJob);
+      try {
+        return await runOnRuntimeAsync(
+          runtime,
+          executeJobOnRuntime<Name>,
+          job,
+          isCancelled,
+          onProgress,
+        );
+      } finally {
+        signal.removeEventListener('abort', cancelJob);
+      }
+    },
+  };
+}
