@@ -6,19 +6,22 @@ import type { Services } from '@/services/services';
 import { saveSampleAccounts } from './accounts';
 import { saveSampleTransactions } from './transactions';
 import { saveSampleHoldings } from './holdings';
+import { analyzeSamplePlans, saveSamplePlans } from './retirementPlans';
 import { saveSampleValueHistory } from './valueHistory';
 
 /** Each step saves records with fixed ids, so loading twice adds no duplicates. */
 const SAMPLE_STEPS: ((writer: SqlWriter, today: CalendarDate) => Promise<void>)[] = [
   // A step can read what the steps before it saved.
+  saveSamplePlans,
   saveSampleAccounts,
   saveSampleTransactions,
   saveSampleHoldings,
   saveSampleValueHistory,
 ];
 
-export function loadSampleHousehold({ database }: Services): Promise<void> {
-  return database.runTransaction(async (writer) => {
+export async function loadSampleHousehold(services: Services): Promise<void> {
+  await services.database.runTransaction(async (writer) => {
     for (const runStep of SAMPLE_STEPS) await runStep(writer, getToday());
   });
+  await analyzeSamplePlans(services, getToday());
 }

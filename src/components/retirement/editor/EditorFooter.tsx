@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+
+import { useDebouncedSuccessRate } from '@/hooks/retirement/useDebouncedSuccessRate';
+import { ESTIMATE_PATH_COUNT } from '@/lib/retirement/analysis/targets';
+import { getVerdict } from '@/lib/retirement/successDisplay';
+
+import { ActionButton } from '../../ui/ActionButton';
+import { AppText } from '../../ui/AppText';
+import { Column } from '../../ui/Column';
+import { Row } from '../../ui/Row';
+import { SuccessRing } from '../SuccessRing';
+import type { SectionFieldsProps } from './planSection';
+
+export function EditorFooter({
+  form,
+  onRun,
+}: SectionFieldsProps & { onRun: () => void }): ReactElement {
+  const estimate = useDebouncedSuccessRate(form.validPlan, ESTIMATE_PATH_COUNT);
+  const pendingTitle = form.validPlan ? 'Estimating…' : 'No estimate yet';
+  return (
+    <Row gap="md">
+      <SuccessRing size="footer" successRate={estimate} />
+      <Column fills>
+        <AppText variant="rowTitle">
+          {estimate === undefined ? pendingTitle : getVerdict(estimate).label}
+        </AppText>
+        <AppText variant="caption">
+          {form.validPlan ? 'Estimate, updates live' : 'Answers are missing'}
+        </AppText>
+      </Column>
+      <ActionButton label="Run plan" icon="play" isBusy={form.isSubmitting} onPress={onRun} />
+    </Row>
+  );
+}

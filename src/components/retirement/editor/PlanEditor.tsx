@@ -1,0 +1,111 @@
+import { router } from 'expo-router';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { savePlan } from '@/data/retirement/planWrites';
+import { useGuardedWrite } from '@/hooks/database/useGuardedWrite';
+import type { PlanDraft } from '@/hooks/retirement/planDraft';
+import { usePlanForm, type PlanForm } from '@/hooks/retirement/usePlanForm';
+
+import { CellGroup } from '../../ui/CellGroup';
+import { Screen, type ScreenScrollRef } from '../../ui/Screen';
+import { ScreenHeader } from '../../ui/ScreenHeader';
+import { UnsavedChangesGuard } from '../../ui/UnsavedChangesGuard';
+import { MissingCostNotices } from '../MissingCostNotices';
+import { EditorFooter } from './EditorFooter';
+import { EditorSection } from './EditorSection';
+import { LedgerProposal } from './LedgerProposal';
+import type { PlanSection } from './planSection';
+import { SECTION_GROUPS } from './planSections';
+
+const SECTIONS = SECTION_GROUPS.flat();
+
+export function PlanEditor({
+  initialDraft,
+  isNew = false,
+}: {
+  initialDraft: PlanDraft;
+  isNew?: boolean;
+}): ReactElement {
+  const form = usePlanForm(initialDraft);
+  const saveRecord = useGuardedWrite(savePlan);
+  const scrollRef = useRef<ScreenScrollRef>(null);
+  const groupOffsetsRef = useRef<number[]>([]);
+  const [openSections, setOpenSections] = useState(
+    SECTIONS.filter(({ isEssential }) => isNew && isEssential),
+  );
+  const [isSaved, setIsSaved] = useState(false);
+
+  useEffect(() => {
+    if (isSaved)
+      router.dismissTo({ pathname: '/plans/[planId]', params: { planId: initialDraft.id } });
+  }, [isSaved, initialDraft.id]);
+
+  function toggleSection(section: PlanSection): void {
+    setOpenSections(
+      openSections.includes(section)
+        ? openSections.filter((other) => other !== section)
+        : [...openSections, section],
+    );
+  }
+
+  function revealErrors(errors: PlanForm['errors']): void {
+    const invalidSections = SECTIONS.filter(({ fieldNames }) =>
+      fieldNames.some((fieldName) => fieldName in errors),
+    );
+    const groupIndex = SECTION_GROUPS.findIndex((group) => group.includes(invalidSections[0]));
+    // The cards above the first error keep their height, so that its scroll offset stays valid.
+    const sectionsAbove = SECTION_GROUPS.slice(0, groupIndex).flat();
+    setOpenSections([
+      ...openSections.filter((section) => sectionsAbove.includes(section)),
+      ...invalidSections,
+    ]);
+    scrollRef.current?.scrollTo({ y: groupOffsetsRef.current[groupIndex] });
+  }
+
+  function runPlan(): void {
+    void form.submitForm(
+      async (record) => setIsSaved((await saveRecord(record)).isSaved),
+      revealErrors,
+    );
+  }
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={isNew ? 'New plan' : 'Edit plan'}
+          subtitle={isNew ? 'All amounts in today’s dollars' : initialDraft.name}
+        />
+      }
+      footer={<EditorFooter form={form} onRun={runPlan} />}
+      scrollRef={scrollRef}
+    >
+      <LedgerProposal form={form} />
+      {SECTION_GROUPS.map((group, groupIndex) => (
+        <View
+          key={groupIndex}
+          onLayout={(event) => {
+            groupOffsetsRef.current[groupIndex] = event.nativeEvent.layout.y;
+          }}
+        >
+          <CellGroup>
+            {group
+              .filter(({ isVisible }) => isVisible?.(form.values) ?? true)
+              .map((section) => (
+                <EditorSection
+                  key={section.title}
+                  section={section}
+                  form={form}
+                  isOpen={openSections.includes(section)}
+                  onToggle={() => toggleSection(section)}
+                />
+              ))}
+          </CellGroup>
+        </View>
+      ))}
+      {form.validPlan && <MissingCostNotices plan={form.validPlan} />}
+      <UnsavedChangesGuard hasChanges={form.isDirty && !isSaved} />
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+
+import { useApplyPlanChanges } from '@/hooks/retirement/useApplyPlanChanges';
+import { getFixChanges, type Fix } from '@/lib/retirement/analysis/fixes';
+import { formatSuccessRate } from '@/lib/retirement/successDisplay';
+
+import { ActionButton } from '../../ui/ActionButton';
+import { ListCell } from '../../ui/ListCell';
+import { ListSection } from '../../ui/ListSection';
+import { StrongText } from '../../ui/StrongText';
+import type { PlanScreenProps } from '../PlanRoute';
+import { describeFix } from './describeFix';
+
+export function FixList({
+  savedPlan: { record, plan },
+  fixes,
+}: PlanScreenProps & { fixes: Fix[] }): ReactElement {
+  const applyChanges = useApplyPlanChanges(record);
+  const hasSolution = fixes.some(({ value }) => value !== null);
+  return (
+    <ListSection
+      title="Ways to reach 80%"
+      caption={hasSolution ? 'Any one is enough' : 'Try several together'}
+    >
+      {fixes.map((fix) => {
+        const { field, value, successRate } = fix;
+        const { icon, title, detail } = describeFix(plan, fix);
+        if (value === null || successRate === null)
+          return <ListCell key={field} icon={icon} title={title} subtitle={detail} />;
+        return (
+          <ListCell
+            key={field}
+            icon={icon}
+            title={title}
+            subtitle={
+              <>
+                {detail} ·{' '}
+                <StrongText color="positive">{formatSuccessRate(successRate)} success</StrongText>
+              </>
+            }
+            trailing={
+              <ActionButton
+                size="small"
+                label="Apply"
+                accessibilityLabel={`Apply: ${title}`}
+                onPress={() => void applyChanges(getFixChanges(plan, field, value))}
+              />
+            }
+          />
+        );
+      })}
+    </ListSection>
+  );
+}

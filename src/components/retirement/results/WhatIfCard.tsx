@@ -1,0 +1,116 @@
+import type { ReactElement } from 'react';
+
+import { useApplyPlanChanges } from '@/hooks/retirement/useApplyPlanChanges';
+import { useWhatIfSpending } from '@/hooks/retirement/useWhatIfSpending';
+import { formatDollars } from '@/lib/money/formatMoney';
+import { SUSTAINABLE_SUCCESS_RATE } from '@/lib/retirement/analysis/targets';
+import { formatSuccessRate } from '@/lib/retirement/successDisplay';
+
+import { ChartDot } from '../../charts/ChartDot';
+import { ChartLabel } from '../../charts/ChartLabel';
+import type { ChartGuide } from '../../charts/chartLayout';
+import { LineChart } from '../../charts/LineChart';
+import { ActionButton } from '../../ui/ActionButton';
+import { CardHeader } from '../../ui/CardHeader';
+import { Column } from '../../ui/Column';
+import { Divider } from '../../ui/Divider';
+import { Skeleton } from '../../ui/Skeleton';
+import { Stepper } from '../../ui/Stepper';
+import { Surface } from '../../ui/Surface';
+import { DOLLAR_AXIS, RATE_AXIS, TARGET_GUIDE } from '../chartPresets';
+import { JobErrorBanner } from '../JobErrorBanner';
+import type { AnalysisProps } from '../PlanRoute';
+import { SpendingHandle } from './SpendingHandle';
+import { WhatIfReading } from './WhatIfReading';
+
+const CHART_HEIGHT = 220;
+const GUIDES: ChartGuide[] = [
+  { value: SUSTAINABLE_SUCCESS_RATE, label: '85% sustainable', color: 'positive' },
+  TARGET_GUIDE,
+];
+
+/** The success-by-spending curve. Render it once `sustainableMonthlySpend` is known. */
+export function WhatIfCard({ savedPlan: { record, plan }, analysis }: AnalysisProps): ReactElement {
+  const whatIf = useWhatIfSpending(
+    plan,
+    analysis.successRate,
+    analysis.sustainableMonthlySpend ?? null,
+  );
+  const applyChanges = useApplyPlanChanges(record);
+  const { points, selectedPoint, domain } = whatIf;
+  const successRates = points.map(({ successRate }) => successRate);
+
+  return (
+    <Surface>
+      <CardHeader
+        title="What if I spend differently?"
+        caption="Success rate by monthly spending. Drag the handle."
+      />
+      <JobErrorBanner status={whatIf} />
+      {!selectedPoint && !whatIf.hasError && <Skeleton height={CHART_HEIGHT} />}
+      {selectedPoint && (
+        <Column gap="md" aria-busy={!whatIf.isComplete}>
+          <LineChart
+            height={CHART_HEIGHT}
+            accessibilityLabel={`Success by monthly spending, from ${formatSuccessRate(successRates[0])} at ${formatDollars(points[0].monthlySpend)}`}
+            xValues={points.map(({ monthlySpend }) => monthlySpend)}
+            xDomain={domain}
+            yDomain={[
+              Math.min(0.7, analysis.successRate, selectedPoint.successRate, ...successRates),
+              1,
+            ]}
+            xAxis={DOLLAR_AXIS}
+            yAxis={RATE_AXIS}
+            yGuides={GUIDES}
+            series={[{ color: 'info', values: successRates, hasFill: true }]}
+            renderOverlay={(layout) => {
+              const planned = {
+                x: layout.xScale(plan.monthlySpend),
+                y: layout.yScale(analysis.successRate),
+              };
+              return (
+                <>
+                  <ChartDot {...planned} color="textSecondary" />
+                  <ChartLabel
+                    isBold
+                    layout={layout}
+                    x={planned.x}
+                    y={planned.y + (layout.plot.bottom - planned.y > 28 ? 20 : -20)}
+                    color="textSecondary"
+                  >
+                    Planned
+                  </ChartLabel>
+                  <SpendingHandle
+                    layout={layout}
+                    point={selectedPoint}
+                    onDrag={whatIf.dragAmount}
+                    onStep={whatIf.stepAmount}
+                  />
+                </>
+              );
+            }}
+          />
+          <Divider />
+          <Stepper
+            label="spending"
+            canDecrease={selectedPoint.monthlySpend > domain[0]}
+            canIncrease={selectedPoint.monthlySpend < domain[1]}
+            onStep={whatIf.stepAmount}
+          >
+            <WhatIfReading
+              point={selectedPoint}
+              isExact={whatIf.isExact}
+              plannedSpend={plan.monthlySpend}
+            />
+          </Stepper>
+          <ActionButton
+            variant="secondary"
+            label="Use this amount"
+            isDisabled={selectedPoint.monthlySpend === plan.monthlySpend}
+            onPress={() => void applyChanges({ monthlySpend: selectedPoint.monthlySpend })}
+          />
+        </Column>
+      )}
+    </Surface>
+  );
+}
