@@ -58,3 +58,15 @@ test('finds no period count when the payment only covers the interest', () => {
     }),
   ).toBeNull();
 });
+
+test('finds a rate of 0 when the cash flows cancel only up to floating-point error', () => {
+  const terms = {
+    presentValue: -198407,
+    payment: -852.19,
+    futureValue: 316009.22,
+    periodCount: 138,
+    paymentTiming: 'end',
+  };
+
+  expect(solveRatePerPeriod(terms)).toBeCloseTo(0, 10);
+});

@@ -69,16 +69,12 @@ export function solveRatePerPeriod(terms: Omit<TimeValue, 'ratePerPeriod'>): num
   if (Math.min(...cashFlows) >= 0 || Math.max(...cashFlows) <= 0) return null;
 
   // Discounting cannot overflow at a positive rate, nor compounding at a negative one.
+  const calculateResidual = (ratePerPeriod: number): number =>
+    ratePerPeriod < 0
+      ? solveFutureValue({ ...terms, ratePerPeriod }) - futureValue
+      : solvePresentValue({ ...terms, ratePerPeriod }) - presentValue;
   return (
-    findRoot(
-      (ratePerPeriod) => solvePresentValue({ ...terms, ratePerPeriod }) - presentValue,
-      0,
-      MAXIMUM_RATE_PER_PERIOD,
-    ) ??
-    findRoot(
-      (ratePerPeriod) => solveFutureValue({ ...terms, ratePerPeriod }) - futureValue,
-      MINIMUM_RATE_PER_PERIOD,
-      0,
-    )
+    findRoot(calculateResidual, 0, MAXIMUM_RATE_PER_PERIOD) ??
+    findRoot(calculateResidual, MINIMUM_RATE_PER_PERIOD, 0)
   );
 }
