@@ -29,7 +29,9 @@ export function AnswerCard({ answer, isStale, action, children }: AnswerCardProp
           <AppText aria-hidden variant="caption">
             {answer.label}
           </AppText>
-          <View>{isStale ? <StatusBadge label={STALE_LABEL} /> : action}</View>
+          <View style={styles.action}>
+            {isStale ? <StatusBadge label={STALE_LABEL} /> : action}
+          </View>
         </Row>
         <View accessible role="heading" aria-label={`${answer.label}, ${answer.value}`}>
           <FigureText variant="amountHero">{answer.value}</FigureText>
@@ -40,4 +42,8 @@ export function AnswerCard({ answer, isStale, action, children }: AnswerCardProp
   );
 }
 
-const styles = StyleSheet.create({ answer: { marginVertical: -6 }, heading: { minHeight: 28 } });
+const styles = StyleSheet.create({
+  answer: { marginTop: -4, marginBottom: -2 },
+  heading: { minHeight: 28 },
+  action: { flexShrink: 1 },
+});

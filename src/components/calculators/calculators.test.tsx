@@ -152,6 +152,15 @@ describe('Mortgage', () => {
     ).toBeOnTheScreen();
   });
 
+  test('counts an extra monthly payment in the comparison', async () => {
+    await renderApp('/calculators/mortgage');
+    await pressControl('Pin to compare');
+
+    await fillField('Extra each month', '100');
+
+    expect(screen.getByText(/^You’d pay \$100\.00 more a month/)).toBeOnTheScreen();
+  });
+
   test('adds the payments after retirement to a plan', async () => {
     const plan = {
       id: 'plan-1',

@@ -12,6 +12,8 @@ import { Touchable } from './Touchable';
 
 interface ChipProps extends Action {
   isSelected?: boolean;
+  /** Shares the free space of its row, and needs less padding when there is none. */
+  fills?: boolean;
   trailingIcon?: IconName;
   role?: 'button' | 'radio' | 'checkbox';
   accessibilityLabel?: string;
@@ -31,7 +33,7 @@ export function Chip(props: ChipProps): ReactElement {
         void Haptics.selectionAsync();
         onPress();
       }}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={[styles.chip, props.fills && styles.filling, isSelected && styles.selected]}
     >
       {icon && <Icon name={icon} size={15} color={color} />}
       <AppText variant="label" color={color} numberOfLines={1}>
@@ -57,5 +59,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  filling: { flexGrow: 1, paddingHorizontal: SPACING.sm },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
 }));

@@ -9,6 +9,7 @@ export interface LoanResult {
   /** The lender's schedule, without extra payments. */
   baseSchedule: Schedule;
   hasExtraPayments: boolean;
+  extraMonthlyCents: number;
   /** The required payment, with any taxes, insurance and fees. */
   monthlyTotalCents: number;
   /** The price of what the loan buys, where the calculator has one. */
@@ -16,10 +17,10 @@ export interface LoanResult {
 }
 
 /** The figures by which two results are compared. */
-export interface LoanSummary
-  extends
-    Pick<Loan, 'amountCents' | 'annualRatePercent'>,
-    Pick<LoanResult, 'monthlyTotalCents' | 'priceCents'> {
+export interface LoanSummary extends Pick<Loan, 'amountCents' | 'annualRatePercent'> {
+  priceCents: number | null;
+  /** Includes the extra monthly payment. */
+  monthlyCents: number;
   paymentCount: number;
   totalInterestCents: number;
 }
@@ -36,6 +37,7 @@ export function buildLoanResult(loan: Loan, extraPayments: ExtraPayments): LoanR
     schedule: hasExtraPayments ? amortizeLoan(loan, extraPayments) : baseSchedule,
     baseSchedule,
     hasExtraPayments,
+    extraMonthlyCents: extraPayments.extraMonthlyCents,
     monthlyTotalCents: loan.paymentCents,
     priceCents: null,
   };
@@ -56,7 +58,7 @@ export function summarizeLoan(result: LoanResult): LoanSummary {
     priceCents: result.priceCents,
     amountCents: result.loan.amountCents,
     annualRatePercent: result.loan.annualRatePercent,
-    monthlyTotalCents: result.monthlyTotalCents,
+    monthlyCents: result.monthlyTotalCents + result.extraMonthlyCents,
     paymentCount: result.schedule.months.length,
     totalInterestCents: result.schedule.totalInterestCents,
   };

@@ -15,6 +15,10 @@ test('calculators', async ({ page }) => {
   await fillField(page, 'Interest rate', '62.5');
   await captureScreen(page, 'calculator-affordability');
 
+  await pressButton(page, /Add to a retirement plan/);
+  await captureScreen(page, 'calculator-add-to-plan');
+  await pressButton(page, 'Close');
+
   await page.getByRole('tab', { name: 'Auto' }).click();
   await captureScreen(page, 'calculator-auto');
 

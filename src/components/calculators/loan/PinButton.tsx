@@ -15,9 +15,8 @@ export function PinButton({
   if (!result) return null;
   return (
     <PillButton
-      label="Pin"
-      icon="pin-outline"
-      accessibilityLabel="Pin to compare"
+      label="Pin to compare"
+      icon="git-compare-outline"
       onPress={() => updateCalculator(name, { pinnedLoan: summarizeLoan(result) })}
     />
   );

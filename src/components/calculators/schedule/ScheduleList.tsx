@@ -3,6 +3,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/app/useTheme';
+import { useFormatPaymentMonth } from '@/hooks/calculators/useFormatPaymentMonth';
 import {
   groupScheduleByYear,
   type ScheduleMonth,
@@ -33,6 +34,7 @@ function getItemKey(item: ScheduleItem): string {
 export function ScheduleList({ result }: { result: LoanResult }): ReactElement {
   const { schedule, hasExtraPayments } = result;
   const styles = useStyles();
+  const formatPaymentMonth = useFormatPaymentMonth();
   const [isMonthly, setIsMonthly] = useState(false);
   const [expandedYears, setExpandedYears] = useState<ScheduleItem[]>([]);
   const years = useMemo(() => groupScheduleByYear(schedule), [schedule]);
@@ -91,7 +93,7 @@ export function ScheduleList({ result }: { result: LoanResult }): ReactElement {
               onPress={() => toggleYear(item)}
             />
           ) : (
-            <ScheduleMonthRow month={item} />
+            <ScheduleMonthRow month={item} dueMonth={formatPaymentMonth(item.monthNumber)} />
           )}
         </View>
       )}

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 import { MAXIMUM_GRAPHIC_FONT_SCALE } from '@/constants/typography';
-import { useFormatPaymentMonth } from '@/hooks/calculators/useFormatPaymentMonth';
 import type { ScheduleMonth } from '@/lib/calculators/amortization';
 import { formatCents } from '@/lib/money/formatMoney';
 
@@ -12,9 +11,13 @@ import { Column } from '../../ui/Column';
 import { Row } from '../../ui/Row';
 import { ScheduleColumns } from './ScheduleColumns';
 
-export function ScheduleMonthRow({ month }: { month: ScheduleMonth }): ReactElement {
-  const formatPaymentMonth = useFormatPaymentMonth();
-  const dueMonth = formatPaymentMonth(month.monthNumber);
+interface ScheduleMonthRowProps {
+  month: ScheduleMonth;
+  /** Formatted, such as `Mar 2057`. */
+  dueMonth: string;
+}
+
+export function ScheduleMonthRow({ month, dueMonth }: ScheduleMonthRowProps): ReactElement {
   const payment = formatCents(month.paymentCents);
   const principal = formatCents(month.principalCents);
   const interest = formatCents(month.interestCents);

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
+import { SPACING } from '@/constants/layout';
 import type { CalculatorForm, CalculatorOutput } from '@/hooks/calculators/useCalculator';
 import {
   convertSavingsAnswerToField,
@@ -9,7 +11,6 @@ import type { SavingsFields } from '@/lib/calculators/savingsInputs';
 
 import { Chip } from '../../ui/Chip';
 import type { Option } from '../../ui/controlTypes';
-import { Row } from '../../ui/Row';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { DIRECTION_WORDS } from './savingsWording';
 
@@ -37,17 +38,38 @@ export function SavingsQuestionChips({ form, output }: SavingsQuestionChipsProps
   return (
     <>
       <SectionHeader title="Solve for" />
-      <Row wraps gap="xs" role="radiogroup" aria-label="Solve for">
+      <ScrollView
+        horizontal
+        role="radiogroup"
+        aria-label="Solve for"
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        style={styles.scrollView}
+        contentContainerStyle={styles.chips}
+      >
         {questions.map(({ value, label }) => (
           <Chip
             key={value}
+            fills
             role="radio"
             label={label}
             isSelected={value === form.fields.solveFor}
             onPress={() => changeQuestion(value)}
           />
         ))}
-      </Row>
+      </ScrollView>
     </>
   );
 }
+
+// The chips scroll to the edges of the screen, and their touch areas stay inside the scroll view.
+const styles = StyleSheet.create({
+  scrollView: { marginHorizontal: -SPACING.lg, marginVertical: -SPACING.sm },
+  chips: {
+    flexGrow: 1,
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+});
