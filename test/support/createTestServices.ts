@@ -6,9 +6,9 @@ import { createFakeConnectivity } from '@dev/fakes/fakeConnectivity';
 import { createFakeDeviceLock } from '@dev/fakes/fakeDeviceLock';
 import { createFakeFilePicker } from '@dev/fakes/fakeFilePicker';
 import { createFakeQuoteSource } from '@dev/fakes/fakeQuoteSource';
-import { runJobDirectly } from '@dev/fakes/runJobDirectly';
 import { TextDatePicker } from '@dev/fakes/TextDatePicker';
 
+import { directWorker } from './directWorker';
 import { createMemoryImageStore } from './memoryImageStore';
 import { openTestDatabase } from './testDatabase';
 
@@ -25,6 +25,6 @@ export async function createTestServices(): Promise<Services> {
     fileSharer: { shareFile: jest.fn() },
     imageStore: createMemoryImageStore(),
     quoteSource: createFakeQuoteSource(),
-    simulationWorker: { runJob: (job, { onProgress }) => runJobDirectly(job, onProgress) },
+    simulationWorker: directWorker,
   };
 }
