@@ -60,6 +60,17 @@ function removeRepeatedLabels(ticks: number[], { formatValue }: ChartAxis): numb
   );
 }
 
+/** Extends the domain to round numbers, unless a slight excess would add an almost empty band. */
+function roundDomain(yScale: ChartLayout['yScale'], tickCount: number): number[] {
+  const maximum = yScale.domain()[1];
+  const ticks = yScale.nice(tickCount).ticks(tickCount);
+  const [secondLastTick, lastTick] = ticks.slice(-2);
+  const isTopBandUsed = maximum - secondLastTick > (lastTick - secondLastTick) / 4;
+  if (isTopBandUsed || ticks.length <= 3) return ticks;
+  yScale.domain([ticks[0], maximum]);
+  return ticks.slice(0, -1);
+}
+
 function selectXTicks(xScale: ChartLayout['xScale'], xAxis: ChartAxis): number[] {
   const [left, right] = xScale.range();
   const labelWidth = estimateTextWidth(xAxis.formatValue(Math.floor(xScale.domain()[1])), 'axis');
@@ -78,7 +89,7 @@ export function calculateChartLayout(geometry: ChartGeometry, width: number): Ch
       [4, 3].find(
         (count) => yScale.copy().nice(count).ticks(count).length <= MAXIMUM_Y_TICK_COUNT,
       ) ?? 2;
-    yTicks = yAxis.ticks ?? removeRepeatedLabels(yScale.nice(tickCount).ticks(tickCount), yAxis);
+    yTicks = yAxis.ticks ?? removeRepeatedLabels(roundDomain(yScale, tickCount), yAxis);
   }
   const yLabelWidth = max(yTicks, (tick) =>
     estimateTextWidth(yAxis?.formatValue(tick) ?? '', 'axis'),

@@ -45,7 +45,12 @@ export function DataTable({ columnTitles, rows }: DataTableProps): ReactElement 
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const columnStyles = columnTitles.map((title, index): TextStyle => ({
-    flexGrow: 1,
+    // Free space goes first to a column whose text would wrap.
+    flexGrow: rows.some(
+      ({ cells }) => estimateTextWidth(cells[index], 'tableCell') > WRAPPING_WIDTH,
+    )
+      ? 4
+      : 1,
     flexShrink: 0,
     width:
       fontScale * (max([title, ...rows.map(({ cells }) => cells[index])], estimateCellWidth) ?? 0),

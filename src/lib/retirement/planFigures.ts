@@ -1,5 +1,5 @@
 // Figures that screens derive from a plan's inputs, without a run.
-import { calculateBenefitFactor } from '../tax/socialSecurity';
+import { buildHousehold } from './engine/household';
 import { buildSchedule } from './engine/schedule';
 import type { AccountAmounts, PlanInputs, SimulationPlan } from './plan';
 
@@ -18,12 +18,9 @@ export function calculateMeanReturn({ stockPct, assumptions }: PlanInputs): numb
   );
 }
 
-export function calculateMonthlyBenefit({
-  birthYear,
-  ssClaimAge,
-  ssMonthlyAtFRA,
-}: NonNullable<PlanInputs['spouse']>): number {
-  return ssMonthlyAtFRA * calculateBenefitFactor(birthYear, ssClaimAge);
+/** Returns the household's Social Security once everyone has claimed. */
+export function calculateMonthlyBenefit(plan: PlanInputs): number {
+  return buildHousehold({ ...plan, survivor: null }, Infinity).socialSecurity / 12;
 }
 
 /** Tells whether a working year can owe tax, whose bracket then depends on `annualWages`. */

@@ -30,8 +30,7 @@ function executeJobOnRuntime<Name extends JobName>(
 
 /** Creates a worklet runtime, which has its own thread and heap. */
 export function createWorkletThread(): SimulationWorker {
-  // A job requests no animation frames, and the default rate would wake the idle thread every 16 ms.
-  const runtime = createWorkletRuntime({ name: 'simulation', animationQueuePollingRate: 60_000 });
+  const runtime = createWorkletRuntime({ name: 'simulation' });
   return {
     async runJob<Name extends JobName>(job: Job<Name>, { signal, onProgress }: JobOptions<Name>) {
       const isCancelled = createSynchronizable(false);

@@ -42,11 +42,11 @@ export function ExposureCard({ savedPlan: { plan }, analysis }: AnalysisProps): 
         <StatGroup
           stats={[
             {
-              label: 'Sustainable after a bad start',
+              label: 'Sustainable then',
               value: formatMonthlyAmount(sustainableSpend),
             },
             {
-              label: 'Across all scenarios',
+              label: 'Sustainable overall',
               value: formatMonthlyAmount(analysis.sustainableMonthlySpend ?? null),
             },
           ]}

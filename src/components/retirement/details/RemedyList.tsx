@@ -6,6 +6,7 @@ import { listDownMarketRemedies, type Remedy } from '@/lib/retirement/downMarket
 
 import type { IconName } from '../../ui/Icon';
 import { ListSection } from '../../ui/ListSection';
+import { useIsNarrowScreen } from '../../ui/useIsNarrowScreen';
 import { JobErrorBanner } from '../JobErrorBanner';
 import type { AnalysisProps } from '../PlanRoute';
 import { ChangeCell } from './ChangeCell';
@@ -25,6 +26,7 @@ export function RemedyList({
     'downMarketSuccessRate',
     remedies.map(({ changes }) => ({ plan: { ...plan, ...changes } })),
   );
+  const isNarrow = useIsNarrowScreen();
   const applyChanges = useApplyPlanChanges(record);
   if (remedies.length === 0) return null;
   if (jobs.hasError) return <JobErrorBanner status={jobs} />;
@@ -34,7 +36,7 @@ export function RemedyList({
       {remedies.map(({ field, title, changes }, index) => (
         <ChangeCell
           key={field}
-          icon={REMEDY_ICONS[field]}
+          icon={isNarrow ? undefined : REMEDY_ICONS[field]}
           title={title}
           currentRate={analysis.downMarket.decileSuccessRates[0]}
           changedRate={jobs.results[index]}

@@ -15,7 +15,7 @@ export const CARE_SECTION: PlanSection = {
     <>
       <DollarInput label="Cost of care" suffix="/yr" {...form.bindField('ltcAnnual')} />
       <GridRow>
-        <NumberInput label="Care starts at age" {...form.bindField('ltcStartAge')} />
+        <NumberInput label="Starting age" {...form.bindField('ltcStartAge')} />
         <NumberInput label="Years of care" {...form.bindField('ltcDurationYears')} />
       </GridRow>
     </>

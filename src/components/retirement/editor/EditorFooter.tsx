@@ -8,6 +8,7 @@ import { ActionButton } from '../../ui/ActionButton';
 import { AppText } from '../../ui/AppText';
 import { Column } from '../../ui/Column';
 import { Row } from '../../ui/Row';
+import { useIsNarrowScreen } from '../../ui/useIsNarrowScreen';
 import { SuccessRing } from '../SuccessRing';
 import type { SectionFieldsProps } from './planSection';
 
@@ -16,19 +17,25 @@ export function EditorFooter({
   onRun,
 }: SectionFieldsProps & { onRun: () => void }): ReactElement {
   const estimate = useDebouncedSuccessRate(form.validPlan, ESTIMATE_PATH_COUNT);
+  const isNarrow = useIsNarrowScreen();
   const pendingTitle = form.validPlan ? 'Estimating…' : 'No estimate yet';
   return (
     <Row gap="md">
-      <SuccessRing size="footer" successRate={estimate} />
+      <SuccessRing size={isNarrow ? 'small' : 'footer'} successRate={estimate} />
       <Column fills>
         <AppText variant="rowTitle">
           {estimate === undefined ? pendingTitle : getVerdict(estimate).label}
         </AppText>
         <AppText variant="caption">
-          {form.validPlan ? 'Estimate, updates live' : 'Answers are missing'}
+          {form.validPlan ? 'Live estimate' : 'Answers are missing'}
         </AppText>
       </Column>
-      <ActionButton label="Run plan" icon="play" isBusy={form.isSubmitting} onPress={onRun} />
+      <ActionButton
+        label="Run plan"
+        icon={isNarrow ? undefined : 'play'}
+        isBusy={form.isSubmitting}
+        onPress={onRun}
+      />
     </Row>
   );
 }

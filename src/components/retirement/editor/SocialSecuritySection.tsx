@@ -37,8 +37,7 @@ export const SOCIAL_SECURITY_SECTION: PlanSection = {
   fieldNames: ['ssClaimAge', 'ssMonthlyAtFRA', 'spouse', 'birthYear'],
   isEssential: true,
   formatSummary(plan) {
-    const monthlyBenefit =
-      calculateMonthlyBenefit(plan) + (plan.spouse ? calculateMonthlyBenefit(plan.spouse) : 0);
+    const monthlyBenefit = calculateMonthlyBenefit(plan);
     return monthlyBenefit > 0
       ? `Claim at ${plan.ssClaimAge} · ${formatDollars(monthlyBenefit)} a month`
       : '';

@@ -39,7 +39,7 @@ export function DownMarketCard({
     <Surface>
       <CardHeader
         title="Retiring into a down market"
-        caption="Success rate by returns in your first 5 retired years"
+        caption="Success by your first 5 years’ returns"
         trailing={
           onOpenDetails && (
             <PillButton

@@ -8,6 +8,7 @@ import { ActionButton } from '../../ui/ActionButton';
 import { ListCell } from '../../ui/ListCell';
 import { ListSection } from '../../ui/ListSection';
 import { StrongText } from '../../ui/StrongText';
+import { useIsNarrowScreen } from '../../ui/useIsNarrowScreen';
 import type { PlanScreenProps } from '../PlanRoute';
 import { describeFix } from './describeFix';
 
@@ -16,6 +17,7 @@ export function FixList({
   fixes,
 }: PlanScreenProps & { fixes: Fix[] }): ReactElement {
   const applyChanges = useApplyPlanChanges(record);
+  const isNarrow = useIsNarrowScreen();
   const hasSolution = fixes.some(({ value }) => value !== null);
   return (
     <ListSection
@@ -24,7 +26,8 @@ export function FixList({
     >
       {fixes.map((fix) => {
         const { field, value, successRate } = fix;
-        const { icon, title, detail } = describeFix(plan, fix);
+        const { title, detail, ...description } = describeFix(plan, fix);
+        const icon = isNarrow ? undefined : description.icon;
         if (value === null || successRate === null)
           return <ListCell key={field} icon={icon} title={title} subtitle={detail} />;
         return (

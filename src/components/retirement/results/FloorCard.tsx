@@ -21,14 +21,14 @@ import type { AnalysisProps } from '../PlanRoute';
 function TypicalSpendingChart({ savedPlan: { plan }, analysis }: AnalysisProps): ReactElement {
   const job = useJobResults('yearlyTable', [{ plan, input: analysis.pathIndexByPercentile.p50 }]);
   const rows = job.results[0]?.filter(({ age }) => age >= plan.retireAge);
-  if (!rows) return job.hasError ? <JobErrorBanner status={job} /> : <Skeleton height={76} />;
+  if (!rows) return job.hasError ? <JobErrorBanner status={job} /> : <Skeleton height={96} />;
 
   const cutYearCount = rows.filter(({ isSpendingCut }) => isSpendingCut).length;
-  const takeaway = `In one typical scenario, it cuts in for ${cutYearCount} of ${formatCount(rows.length, 'year')}.`;
+  const takeaway = `In a typical scenario, it applies in ${cutYearCount} of ${formatCount(rows.length, 'year')}.`;
   return (
     <>
       <BarChart
-        height={76}
+        height={96}
         accessibilityLabel={`Spending by age. ${takeaway}`}
         xValues={rows.map(({ age }) => age)}
         xAxis={AGE_AXIS}

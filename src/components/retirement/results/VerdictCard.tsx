@@ -10,6 +10,7 @@ import { Row } from '../../ui/Row';
 import { StatusBadge } from '../../ui/StatusBadge';
 import { Surface } from '../../ui/Surface';
 import { TextButton } from '../../ui/TextButton';
+import { useIsNarrowScreen } from '../../ui/useIsNarrowScreen';
 import { SuccessRing } from '../SuccessRing';
 
 interface VerdictCardProps {
@@ -19,6 +20,7 @@ interface VerdictCardProps {
 }
 
 export function VerdictCard({ successRate, endAge, fixesLink }: VerdictCardProps): ReactElement {
+  const isNarrow = useIsNarrowScreen();
   const verdict = getVerdict(successRate);
   const sentence = `In ${getSuccessPercent(successRate)} of every 100 scenarios, your savings last to age ${endAge}.`;
   useEffect(() => AccessibilityInfo.announceForAccessibility(sentence), [sentence]);
@@ -26,7 +28,7 @@ export function VerdictCard({ successRate, endAge, fixesLink }: VerdictCardProps
   return (
     <Surface>
       <Row gap="lg">
-        <SuccessRing size="large" successRate={successRate} />
+        <SuccessRing size={isNarrow ? 'medium' : 'large'} successRate={successRate} />
         <Column fills gap="sm">
           <StatusBadge
             {...verdict}

@@ -74,8 +74,9 @@ export function WhatIfCard({ savedPlan: { record, plan }, analysis }: AnalysisPr
                   <ChartLabel
                     isBold
                     layout={layout}
-                    x={planned.x}
-                    y={planned.y + (layout.plot.bottom - planned.y > 28 ? 20 : -20)}
+                    align="right"
+                    x={planned.x - 6}
+                    y={Math.min(planned.y + 14, layout.plot.bottom - 10)}
                     color="textSecondary"
                   >
                     Planned
