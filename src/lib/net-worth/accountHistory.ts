@@ -1,4 +1,4 @@
-import { group, min } from 'd3-array';
+import { bisector, group, min } from 'd3-array';
 
 import type { AccountValue } from '../accounts/account';
 import {
@@ -43,11 +43,13 @@ export interface HistorySources {
   holdingSnapshots: (AccountMonth & { valueCents: number | null })[];
 }
 
+const monthBisector = bisector((entry: AccountMonth) => entry.month);
+
 function findLatestEntry<Entry extends AccountMonth>(
   entries: Entry[],
   month: CalendarMonth,
 ): Entry | undefined {
-  return entries.findLast((entry) => entry.month <= month);
+  return entries[monthBisector.right(entries, month) - 1];
 }
 
 /** A month without a holding snapshot takes the one before it; without any, the ledger's balance. */
@@ -83,7 +85,7 @@ export function buildAccountHistories(
       checkpoints: checkpointsById.get(id) ?? [],
       holdingSnapshots: snapshotsById.get(id) ?? [],
     };
-    const firstMonth = min(Object.values(ownSources), (rows) => rows.at(0)?.month) ?? currentMonth;
+    const firstMonth = min(Object.values(ownSources), (rows) => rows[0]?.month) ?? currentMonth;
     return { accountValue, ownSources, firstMonth, openingMonth: getMonthOfDate(openingDate) };
   });
 
