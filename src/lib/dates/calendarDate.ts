@@ -1,12 +1,12 @@
 import {
   addDays,
   addMonths,
-  differenceInCalendarDays,
   differenceInCalendarMonths,
   endOfMonth,
   lightFormat,
   parseISO,
 } from 'date-fns';
+import { millisecondsInDay } from 'date-fns/constants';
 
 /** A `yyyy-MM-dd` string. It has no time zone, and sorts in date order. */
 export type CalendarDate = string;
@@ -30,7 +30,8 @@ export function addDaysToDate(date: CalendarDate, dayCount: number): CalendarDat
 
 /** Returns the days from `startDate` to `endDate`; negative when `endDate` is earlier. */
 export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
-  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+  // A date without a time parses as UTC, where every day has the same length.
+  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 }
 
 export function getYearOfDate(date: CalendarDate | CalendarMonth): number {
