@@ -15,6 +15,9 @@ interface OverviewCardProps {
   header?: ReactNode;
   /** Text, or a control such as a month picker. */
   label: string | ReactElement;
+  label: string;
+  /** A badge on the line of the label, which leaves the figure its full width. */
+  badge?: ReactNode;
   value: string;
   valueColor?: ColorToken;
   valueSuffix?: string;
@@ -36,6 +39,10 @@ export function OverviewCard(props: OverviewCardProps): ReactElement {
         <Column fills>
           {header}
           {typeof label === 'string' ? <AppText variant="caption">{label}</AppText> : label}
+          <Row wraps gap="xs" justify="space-between">
+            <AppText variant="caption">{label}</AppText>
+            {props.badge}
+          </Row>
           <FigureText variant="amountLarge" color={valueColor} suffix={valueSuffix}>
             {value}
           </FigureText>
