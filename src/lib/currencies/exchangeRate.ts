@@ -5,6 +5,7 @@ import { createDecimalSchema } from '../records/decimalSchema';
 import { currencySchema, idSchema } from '../records/fieldSchemas';
 
 const DISPLAYED_RATE_PRECISION = 7;
+const IDENTITY_RATE = new Big(1);
 
 /** One unit of `baseCurrency` is worth `rate` units of `quoteCurrency`. */
 export const exchangeRateSchema = z.object({
@@ -39,7 +40,7 @@ export function resolveHomeRates(
   exchangeRates: readonly ExchangeRate[],
   homeCurrency: string,
 ): HomeRates {
-  const homeRates = new Map([[homeCurrency, new Big(1)]]);
+  const homeRates = new Map([[homeCurrency, IDENTITY_RATE]]);
   // A Map iterator visits entries that are added during iteration: a breadth-first search.
   for (const [currency, homeRate] of homeRates) {
     for (const { baseCurrency, quoteCurrency, rate } of exchangeRates) {
@@ -60,6 +61,7 @@ export function convertToHomeCents(
   homeRates: HomeRates,
 ): number | null {
   const rate = homeRates.get(currency);
+  if (rate === IDENTITY_RATE) return amountCents;
   // Adding 0 turns -0 into 0.
   return rate ? rate.times(amountCents).round().toNumber() + 0 : null;
 }

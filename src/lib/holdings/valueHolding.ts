@@ -1,11 +1,10 @@
-import Big from 'big.js';
-
 import type { Account } from '../accounts/account';
 import { countDaysBetween, type CalendarDate } from '../dates/calendarDate';
-import { convertToCents } from '../money/cents';
+import { multiplyDecimals } from '../money/multiplyDecimals';
 import { isFixedIncomeKind, isPricedKind, type Holding } from './holding';
 import { getQuoteSymbol, type DatedPrice } from './quote';
 
+const CENTS_PER_UNIT = 100;
 const SHARES_PER_CONTRACT = 100;
 const DAYS_PER_YEAR = 365;
 
@@ -31,19 +30,17 @@ function calculateAccruedCents(holding: Holding, today: CalendarDate): number {
   const { quantity, ratePercent, accrualStartDate, maturityDate } = holding;
   const endDate = maturityDate !== null && maturityDate < today ? maturityDate : today;
   const dayCount = Math.max(0, countDaysBetween(accrualStartDate ?? endDate, endDate));
-  const interest = new Big(quantity)
-    .times(ratePercent ?? 0)
-    .times(dayCount)
-    .div(100 * DAYS_PER_YEAR);
-  return convertToCents(interest.plus(quantity).toFixed());
+  // One percent of a currency unit is a cent.
+  const interestCents = multiplyDecimals([quantity, ratePercent ?? 0, dayCount], DAYS_PER_YEAR);
+  return multiplyDecimals([quantity, CENTS_PER_UNIT]) + interestCents;
 }
 
 export function calculateMarketValueCents(
   { kind, quantity }: Pick<Holding, 'kind' | 'quantity'>,
   price: string,
 ): number {
-  const shareCount = new Big(quantity).times(kind === 'option' ? SHARES_PER_CONTRACT : 1);
-  return convertToCents(shareCount.times(price).toFixed());
+  const sharesPerUnit = kind === 'option' ? SHARES_PER_CONTRACT : 1;
+  return multiplyDecimals([quantity, price, sharesPerUnit * CENTS_PER_UNIT]);
 }
 
 function calculateValueCents(
@@ -51,7 +48,7 @@ function calculateValueCents(
   latestPrice: DatedPrice | null,
   today: CalendarDate,
 ): number | null {
-  if (holding.kind === 'cash') return convertToCents(holding.quantity);
+  if (holding.kind === 'cash') return multiplyDecimals([holding.quantity, CENTS_PER_UNIT]);
   if (isFixedIncomeKind(holding.kind)) return calculateAccruedCents(holding, today);
   return latestPrice && calculateMarketValueCents(holding, latestPrice.price);
 }
