@@ -9,6 +9,7 @@ import { ActionButton } from '../ui/ActionButton';
 import { Banner } from '../ui/Banner';
 import { Screen } from '../ui/Screen';
 import { AccountHeader } from './AccountHeader';
+import { AccountTransactions } from './AccountTransactions';
 import { AccountValueCard } from './AccountValueCard';
 import { UpdateValueSheet } from './UpdateValueSheet';
 import { ValueUpdateList } from './ValueUpdateList';
@@ -38,6 +39,7 @@ export function AccountDetails({ history }: { history: AccountHistory }): ReactE
         />
       )}
       {(hasHoldings || canHoldInvestments(account)) && <AccountHoldings accountId={account.id} />}
+      <AccountTransactions account={account} />
       {!hasHoldings && <ValueUpdateList account={account} />}
       {isUpdatingValue && (
         <UpdateValueSheet accountValue={history} onClose={() => setIsUpdatingValue(false)} />

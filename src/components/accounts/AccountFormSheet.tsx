@@ -89,11 +89,11 @@ export function AccountFormSheet({
       />
       <BalanceInput account={form.values} {...form.bindField('openingBalanceCents')} />
       <DateField
-        label="At the start of"
+        label="Opening date"
         hint={
           id
-            ? 'This is the opening amount. For today’s, use Update value.'
-            : 'Today is fine. Older statements that you import fill in the past.'
+            ? 'The amount above is for the start of this day. To set a later one, use Update value.'
+            : 'The amount above is for the start of this day. Older statements that you import fill in the past.'
         }
         maximumDate={today}
         {...form.bindField('openingDate')}

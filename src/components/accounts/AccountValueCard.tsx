@@ -21,7 +21,7 @@ export function AccountValueCard({ history }: { history: AccountHistory }): Reac
 
   return (
     <HistoryCard
-      label={getBalanceLabel(type)}
+      label={history.holdingCount > 0 ? 'Value of holdings' : getBalanceLabel(type)}
       valueText={formatCents(negateIfDebt(type, history.valueCents), { currency })}
       caption={formatConvertedValue(history, homeCurrency)}
       values={values}

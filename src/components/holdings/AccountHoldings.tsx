@@ -26,7 +26,7 @@ export function AccountHoldings({ accountId }: { accountId: string }): ReactElem
           <ListCell
             icon="add"
             title="Add holding"
-            subtitle="Value this account by what’s in it"
+            subtitle="Track what’s inside"
             accessoryIcon="chevron-forward"
             onPress={addHolding}
           />

@@ -9,6 +9,7 @@ import {
   formatMaturity,
 } from '@/lib/holdings/formatHolding';
 import { isPricedKind, type HoldingKind } from '@/lib/holdings/holding';
+import { parseOptionSymbol } from '@/lib/holdings/optionSymbol';
 import { formatPriceAge, isPriceStale } from '@/lib/holdings/priceAge';
 import type { HoldingValue } from '@/lib/holdings/valueHolding';
 import { formatCents, formatRoundedCents } from '@/lib/money/formatMoney';
@@ -36,12 +37,18 @@ interface HoldingCellProps {
   /** Epoch milliseconds. */
   now: number;
   showsAccount: boolean;
+  showsIcon: boolean;
   onPress: () => void;
 }
 
 function renderStatus({ holding, latestPrice }: HoldingValue, now: number): ReactNode {
-  if (holding.maturityDate) return formatMaturity(holding.maturityDate, convertToCalendarDate(now));
+  const today = convertToCalendarDate(now);
+  if (holding.maturityDate) return formatMaturity(holding.maturityDate, today);
   if (!isPricedKind(holding.kind)) return null;
+  const expirationDate = parseOptionSymbol(holding.symbol)?.expirationDate;
+  if (expirationDate && expirationDate < today) {
+    return <StrongText color="warning">Expired</StrongText>;
+  }
   if (!latestPrice) return <StrongText color="warning">No price yet</StrongText>;
   const ageMs = now - latestPrice.asOf;
   if (!isPriceStale(ageMs)) return `Priced ${formatPriceAge(ageMs)}`;
@@ -60,12 +67,13 @@ function renderGain({ holding, account, gainCents }: HoldingValue): ReactNode {
   );
 }
 
-export function HoldingCell({ value, now, showsAccount, onPress }: HoldingCellProps): ReactElement {
+export function HoldingCell(props: HoldingCellProps): ReactElement {
+  const { value, now, showsAccount, showsIcon, onPress } = props;
   const { holding, account, valueCents } = value;
   const status = renderStatus(value, now);
   return (
     <Touchable onPress={onPress} style={styles.cell}>
-      <LeadingIcon icon={KIND_ICONS[holding.kind]} />
+      {showsIcon && <LeadingIcon icon={KIND_ICONS[holding.kind]} />}
       <Column fills>
         <View style={styles.line}>
           <AppText variant="rowTitle" numberOfLines={3} style={styles.name}>

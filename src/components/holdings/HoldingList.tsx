@@ -1,5 +1,7 @@
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
+import { SPACING } from '@/constants/layout';
 import { useHomeCurrency } from '@/hooks/currencies/useHomeCurrency';
 import { useCurrentTime } from '@/hooks/holdings/useCurrentTime';
 import {
@@ -16,6 +18,8 @@ import { ListSection } from '../ui/ListSection';
 import { HoldingCell } from './HoldingCell';
 
 const PAGE_SIZE = 50;
+/** On a narrower screen, the figures need the space of the icons. */
+const MINIMUM_WIDTH_FOR_ICONS = 370;
 
 interface HoldingListProps {
   positions: Position[];
@@ -35,6 +39,8 @@ export function HoldingList({
 }: HoldingListProps): ReactElement {
   const now = useCurrentTime();
   const homeCurrency = useHomeCurrency();
+  const { width, fontScale } = useWindowDimensions();
+  const showsIcons = width / fontScale >= MINIMUM_WIDTH_FOR_ICONS;
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const visibleGroups = truncateGroups(groupPositions(positions, grouping), visibleCount);
 
@@ -44,6 +50,7 @@ export function HoldingList({
         <ListSection
           key={group.key}
           title={formatGroupTitle(group, homeCurrency)}
+          dividerInset={showsIcons ? undefined : SPACING.lg}
           action={index === 0 ? action : undefined}
         >
           {group.positions.map((position) => (
@@ -51,6 +58,7 @@ export function HoldingList({
               key={position.holding.id}
               value={position}
               now={now}
+              showsIcon={showsIcons}
               showsAccount={showsAccounts}
               onPress={() => onSelect(position)}
             />

@@ -60,7 +60,8 @@ export function SecurityFields({
           {...form.bindField('quantity')}
         />
         <DecimalTextInput
-          label={kind === 'crypto' ? 'Price per coin' : 'Price per share'}
+          label="Current price"
+          suffix={isOption ? '/share' : undefined}
           hint={isPriceFetched ? 'Quotes will update it.' : undefined}
           prefix={prefix}
           {...form.bindField('price')}

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { accountTable } from '@/data/accounts/accountTable';
 import { holdingTable } from '@/data/holdings/holdingTable';
 import { saveRecords } from '@/data/records/writeRecords';
+import { changeAppState } from '@test/support/appState';
 import { buildHolding } from '@test/support/holdingFixtures';
 import { buildAccount } from '@test/support/ledgerFixtures';
 import { fillField, pressControl, renderApp } from '@test/support/renderApp';
@@ -40,10 +41,19 @@ test('prices a new holding from the quote source', async () => {
   expect(screen.getByText('10 shares at $301.46')).toBeVisible();
 });
 
+test('refreshes prices on return from the background', async () => {
+  const { quoteSource } = await renderHoldings({ holdings: [{}] });
+  await changeAppState('background');
+  quoteSource.priceBySymbol.VTI = '310';
+  await changeAppState('active');
+
+  expect(screen.getByText('10 shares at $310.00')).toBeVisible();
+});
+
 test('keeps the rest of the balance as cash with the first holding', async () => {
   const { database } = await renderHoldings({ openingBalanceCents: 500_000 });
   await startFundHolding();
-  await fillField('Price per share', '300');
+  await fillField('Current price', '300');
   await pressControl('Save');
 
   expect(await readRecords(database, holdingTable)).toMatchObject([
@@ -60,7 +70,7 @@ test('values an option contract as 100 shares', async () => {
   await fillField('Strike price', '250');
   await chooseDate('Expires', '2027-06-18');
   await fillField('Contracts', '2');
-  await fillField('Price per share', '4.10');
+  await fillField('Current price', '4.10');
   await pressControl('Save');
 
   expect(screen.getByRole('button', { name: /AAPL 250 call, Jun 18, 2027/ })).toHaveTextContent(

@@ -30,4 +30,4 @@ export function ChangeBadge({ change, currency, isFavorable }: ChangeBadgeProps)
   );
 }
 
-const styles = StyleSheet.create({ badge: { maxWidth: '54%' } });
+const styles = StyleSheet.create({ badge: { flexShrink: 1 } });

@@ -30,7 +30,7 @@ export function HistoryCard(props: HistoryCardProps): ReactElement {
       value={valueText}
       caption={caption}
       stats={stats}
-      trailing={
+      badge={
         change &&
         changeCents !== 0 && (
           <ChangeBadge change={change} currency={props.currency} isFavorable={isFavorable} />

@@ -2,11 +2,13 @@ import { range } from 'd3-array';
 import type { ReactElement } from 'react';
 
 import type { ColorToken } from '@/constants/colors';
+import { getYearOfDate } from '@/lib/dates/calendarDate';
 import { formatMonth, formatShortMonth, formatShortMonthName } from '@/lib/dates/formatDate';
 import { formatCents, formatCompactCents, formatRoundedCents } from '@/lib/money/formatMoney';
 import type { MonthlyValue } from '@/lib/net-worth/accountHistory';
 
 import { ChartDot } from '../charts/ChartDot';
+import type { ChartAxis } from '../charts/chartLayout';
 import type { TooltipContent } from '../charts/ChartTooltip';
 import { LineChart } from '../charts/LineChart';
 
@@ -20,10 +22,21 @@ export interface MonthlyValueChartProps {
   getDetailRows?: (index: number) => TooltipContent['rows'];
 }
 
-/** Returns evenly spaced month indexes that end at `lastIndex`, whole years apart when long. */
-function listTickIndexes(lastIndex: number): number[] {
-  const step = lastIndex < 24 ? Math.ceil(lastIndex / 4) : 12 * Math.ceil(lastIndex / 48);
-  return range(lastIndex % step, lastIndex + 1, step);
+/** Labels each January of a long range with its year, and otherwise evenly spaced months. */
+function buildMonthAxis(values: MonthlyValue[]): ChartAxis {
+  const lastIndex = values.length - 1;
+  if (lastIndex >= 24) {
+    return {
+      ticks: range(values.length).filter((index) => values[index].month.endsWith('-01')),
+      formatValue: (index) => String(getYearOfDate(values[index].month)),
+    };
+  }
+  const step = Math.ceil(lastIndex / 4);
+  const formatTick = lastIndex <= 12 ? formatShortMonthName : formatShortMonth;
+  return {
+    ticks: range(lastIndex % step, values.length, step),
+    formatValue: (index) => formatTick(values[index].month),
+  };
 }
 
 /** A scrubbable line of at least 2 monthly values. */
@@ -31,7 +44,6 @@ export function MonthlyValueChart(props: MonthlyValueChartProps): ReactElement {
   const { label, values, currency, color, height = 160, getDetailRows } = props;
   const lastIndex = values.length - 1;
   const amounts = values.map(({ valueCents }) => valueCents);
-  const formatTick = lastIndex <= 12 ? formatShortMonthName : formatShortMonth;
   const startText = `${formatRoundedCents(amounts[0], { currency })} in ${formatMonth(values[0].month)}`;
   const endText = `${formatRoundedCents(amounts[lastIndex], { currency })} today`;
 
@@ -42,10 +54,7 @@ export function MonthlyValueChart(props: MonthlyValueChartProps): ReactElement {
       includesZero={false}
       xValues={range(values.length)}
       series={[{ values: amounts, color, hasFill: true }]}
-      xAxis={{
-        ticks: listTickIndexes(lastIndex),
-        formatValue: (index) => formatTick(values[index].month),
-      }}
+      xAxis={buildMonthAxis(values)}
       yAxis={{ formatValue: (cents) => formatCompactCents(cents, { currency }) }}
       getTooltip={(index) => ({
         title: index === lastIndex ? 'Today' : `End of ${formatMonth(values[index].month)}`,

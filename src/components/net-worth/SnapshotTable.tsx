@@ -18,7 +18,8 @@ export function SnapshotTable({ snapshots }: { snapshots: NetWorthSnapshot[] }):
   const isMonthly = snapshots.length <= MAXIMUM_MONTHLY_ROW_COUNT;
   const currentMonth = snapshots[snapshots.length - 1].month;
   const listed = snapshots.filter(
-    ({ month }) => isMonthly || month.endsWith('-12') || month === currentMonth,
+    ({ month }, index) =>
+      isMonthly || index === 0 || month.endsWith('-12') || month === currentMonth,
   );
   const rows = listed.map(({ month, valueCents }, index) => ({
     key: month,

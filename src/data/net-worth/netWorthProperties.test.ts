@@ -94,7 +94,8 @@ async function saveAccountModel(
 
 function readHouseholdNetWorth({ accounts, euroRateThousandths }) {
   return database.runTransaction(async (writer) => {
-    for (const { name } of RECORD_TABLES) await writer.executeStatement(name, `DELETE FROM ${name}`);
+    for (const { name } of RECORD_TABLES)
+      await writer.executeStatement(name, `DELETE FROM ${name}`);
     const euroRate = buildExchangeRate('EUR', 'USD', (euroRateThousandths / 1_000).toFixed(3));
     await saveRecords(writer, exchangeRateTable, [euroRate]);
     for (const [index, account] of accounts.entries())

@@ -54,6 +54,13 @@ test('dates a newly typed price with the current time', () => {
   expect(buildRecord({ price: '300' }).typedPriceAt).toBe(NOW);
 });
 
+test('drops the shown quote when the symbol is changed', () => {
+  const edited = { holding: buildHolding(), latestPrice: { price: '300', asOf: 1_000 } };
+  const values = { ...buildHoldingFormValues(edited, '2027-03-18'), symbol: 'BND' };
+
+  expect(buildHoldingFromForm(values, { id: 'holding-1', edited, now: NOW }).typedPrice).toBeNull();
+});
+
 test('ignores invalid text in a field of another kind', () => {
   expect(listInvalidFields({ ratePercent: 'abc', strikePrice: '-1' })).toEqual([]);
 });

@@ -5,7 +5,15 @@ import { UNSET_HOLDING_FIELDS, type Holding } from './holding';
 import { holdingInputSchema, type HoldingFormValues } from './holdingForm';
 import { normalizeSymbol } from './normalizeSymbol';
 import { formatOptionSymbol, parseOptionSymbol } from './optionSymbol';
+import type { DatedPrice } from './quote';
 import type { HoldingValue } from './valueHolding';
+
+interface SaveContext {
+  id: string;
+  edited?: HoldingValue;
+  /** The time of a newly typed price, in epoch milliseconds. */
+  now: number;
+}
 
 /** Returns the form's initial values: those of `edited`, or those of a new holding. */
 export function buildHoldingFormValues(
@@ -37,27 +45,25 @@ function buildSymbol(input: z.infer<typeof holdingInputSchema>): string {
   return normalizeSymbol(input.kind, input.symbol);
 }
 
-/** A price that the form showed and the user left unchanged keeps its age. */
-function getPriceTime(
-  { symbol, typedPrice }: Holding,
-  edited: HoldingValue | undefined,
-  now: number,
-): number | null {
-  if (typedPrice === null) return null;
-  const shownPrice = edited?.holding.symbol === symbol ? edited.latestPrice : null;
-  return shownPrice?.price === typedPrice ? shownPrice.asOf : now;
+function resolveTypedPrice(
+  price: string | null,
+  symbol: string,
+  { edited, now }: SaveContext,
+): DatedPrice | null {
+  if (price === null) return null;
+  if (edited?.latestPrice?.price !== price) return { price, asOf: now };
+  // An unchanged price keeps its age, but a quote does not carry over to another symbol.
+  const isQuote = edited.holding.typedPrice !== price;
+  return isQuote && edited.holding.symbol !== symbol ? null : edited.latestPrice;
 }
 
-/** Builds the record from valid form values. `now` dates a newly typed price. */
-export function buildHoldingFromForm(
-  values: HoldingFormValues,
-  { id, edited, now }: { id: string; edited?: HoldingValue; now: number },
-): Holding {
+/** Builds the record from valid form values. */
+export function buildHoldingFromForm(values: HoldingFormValues, context: SaveContext): Holding {
   const input = holdingInputSchema.parse(values);
   const { accountId, kind, quantity } = input;
   const holding: Holding = {
     ...UNSET_HOLDING_FIELDS,
-    id,
+    id: context.id,
     accountId,
     kind,
     quantity,
@@ -74,8 +80,9 @@ export function buildHoldingFromForm(
     holding.maturityDate = input.maturityDate;
   }
   if ('price' in input) {
-    holding.typedPrice = input.price;
-    holding.typedPriceAt = getPriceTime(holding, edited, now);
+    const typedPrice = resolveTypedPrice(input.price, holding.symbol, context);
+    holding.typedPrice = typedPrice?.price ?? null;
+    holding.typedPriceAt = typedPrice?.asOf ?? null;
   }
   return holding;
 }

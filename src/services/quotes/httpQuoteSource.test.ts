@@ -5,7 +5,7 @@ import { createHttpQuoteSource } from './httpQuoteSource';
 import { quoteEndpointsSchema } from './quoteEndpoint';
 
 const AS_OF = 1_805_385_600_000; // 2027-03-18T16:00:00Z
-const VTI_ITEM = { symbol: 'VTI', last: 301.46, time: AS_OF };
+const VTI_ITEM = { symbol: 'VTI', last: 301.46, trade_date: AS_OF };
 const VTI_QUOTE = { symbol: 'VTI', price: '301.46', asOf: AS_OF };
 
 let requests;
@@ -35,7 +35,7 @@ function buildEndpoint({ path = 'quotes', ...overrides } = {}) {
     urlTemplate: `http://127.0.0.1:${server.address().port}/${path}?symbols={symbols}`,
     responseFormat: 'list',
     pricePath: 'last',
-    timestampPath: 'time',
+    timestampPath: 'trade_date',
     timestampUnit: 'ms',
     ...overrides,
   };
@@ -96,7 +96,7 @@ describe('response shapes', () => {
     { last: 'NA' },
     { last: null },
     { last: true },
-    { time: 'NA' },
+    { trade_date: 'NA' },
   ])('skips an item with %j and keeps the rest', async (fields) => {
     respondWith([{ ...VTI_ITEM, symbol: 'BND', ...fields }, VTI_ITEM]);
 
