@@ -15,7 +15,6 @@ interface OverviewCardProps {
   header?: ReactNode;
   /** Text, or a control such as a month picker. */
   label: string | ReactElement;
-  label: string;
   /** A badge on the line of the label, which leaves the figure its full width. */
   badge?: ReactNode;
   value: string;
@@ -38,9 +37,8 @@ export function OverviewCard(props: OverviewCardProps): ReactElement {
       <Row gap="md" align="flex-start">
         <Column fills>
           {header}
-          {typeof label === 'string' ? <AppText variant="caption">{label}</AppText> : label}
           <Row wraps gap="xs" justify="space-between">
-            <AppText variant="caption">{label}</AppText>
+            {typeof label === 'string' ? <AppText variant="caption">{label}</AppText> : label}
             {props.badge}
           </Row>
           <FigureText variant="amountLarge" color={valueColor} suffix={valueSuffix}>
