@@ -8,7 +8,7 @@ import { createSolved, createUnsolved, type Solution } from './solution';
 
 const CASH_FLOW_NAME = 'Mortgage payments';
 
-export interface MortgageAddition {
+interface MortgageAddition {
   /** All cash flows of the plan after the addition. */
   cashFlows: CashFlow[];
   startAge: number;

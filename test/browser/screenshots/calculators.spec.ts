@@ -2,7 +2,8 @@ import { captureScreen } from '../captureScreen';
 import { fillField, openApp, pressButton, test } from '../previewTest';
 
 test('calculators', async ({ page }) => {
-  await openApp(page, '/calculators/mortgage');
+  await openApp(page, '/plan', ['Load sample household']);
+  await pressButton(page, 'Mortgage calculator');
   await captureScreen(page, 'calculator-mortgage');
 
   await pressButton(page, 'Pin to compare');

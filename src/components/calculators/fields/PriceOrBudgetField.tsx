@@ -5,11 +5,6 @@ import type { PurchaseFields } from '@/lib/calculators/inputSchemas';
 
 import { CurrencyInput } from '../../ui/CurrencyInput';
 
-export const PURCHASE_QUESTIONS = [
-  { value: 'payment', label: 'Payment' },
-  { value: 'price', label: 'Affordability' },
-] as const;
-
 interface PriceOrBudgetFieldProps {
   form: CalculatorForm<PurchaseFields>;
   priceLabel: string;
