@@ -7,6 +7,7 @@ import { createWorkerPool } from '@/services/simulation/workerPool';
 
 import { devConnectivity } from '../devConnectivity';
 import { TextDatePicker } from '../fakes/TextDatePicker';
+import { addPreviewStyles } from './addPreviewStyles';
 import { openBrowserImageStore } from './browserImageStore';
 import { browserFilePicker } from './browserFilePicker';
 import { downloadFileSharer } from './downloadFileSharer';
@@ -15,6 +16,7 @@ import { webWorkerThread } from './webWorkerThread';
 
 /** Loads Skia for the browser, and returns stand-ins for the phone's features. */
 export async function createPreviewServices(): Promise<DeviceServices> {
+  addPreviewStyles();
   await LoadSkiaWeb({ locateFile: () => Asset.fromModule(canvasKitAsset).uri });
   return {
     connectivity: devConnectivity,

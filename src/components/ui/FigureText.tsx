@@ -1,10 +1,11 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { MAXIMUM_FONT_SCALE, TEXT_STYLES } from '@/constants/typography';
+import { TEXT_STYLES } from '@/constants/typography';
 
 import { AppText, type AppTextProps } from './AppText';
 import { estimateTextWidth } from './estimateTextWidth';
+import { useFittedScale } from './useFittedScale';
 
 interface FigureTextProps extends Pick<AppTextProps, 'variant' | 'color' | 'align'> {
   /** A muted unit after the figure, such as `/mo`. */
@@ -19,13 +20,11 @@ export function FigureText({
   children,
   ...textProps
 }: FigureTextProps): ReactElement {
-  const [width, setWidth] = useState(0);
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAXIMUM_FONT_SCALE);
   const textWidth = estimateTextWidth(children, variant) + estimateTextWidth(suffix, 'body');
-  const scale = width > 0 ? Math.min(1, width / (textWidth * fontScale)) : 1;
+  const { scale, onLayout } = useFittedScale(textWidth);
 
   return (
-    <View style={styles.container} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+    <View style={styles.container} onLayout={onLayout}>
       <AppText
         {...textProps}
         variant={variant}

@@ -6,7 +6,12 @@ import { useTheme } from '@/hooks/app/useTheme';
 import type { FieldBinding } from '@/hooks/forms/useSchemaForm';
 
 import { AppText } from './AppText';
+import { estimateTextWidth } from './estimateTextWidth';
 import { FieldFrame, type FieldLabelProps } from './FieldFrame';
+import { useFittedScale } from './useFittedScale';
+
+const FONT_SIZE = 16;
+const MINIMUM_FONT_SIZE = 11;
 
 export interface TextFieldProps
   extends
@@ -51,6 +56,13 @@ export function TextField(props: TextFieldProps): ReactElement {
   const { colors, colorScheme } = useTheme();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
+  // A figure shrinks to fit; words scroll.
+  const figureWidth =
+    textVariant === 'amount'
+      ? estimateTextWidth(`${prefix ?? ''}${inputProps.value} `, textVariant)
+      : 0;
+  const { scale, onLayout } = useFittedScale(figureWidth);
+  const fontSize = Math.max(MINIMUM_FONT_SIZE, FONT_SIZE * scale);
   const { fontFamily } = TEXT_STYLES[textVariant];
 
   return (
@@ -64,9 +76,9 @@ export function TextField(props: TextFieldProps): ReactElement {
       isActive={isFocused}
       onPress={() => inputRef.current?.focus()}
     >
-      <View style={styles.value}>
+      <View onLayout={onLayout} style={styles.value}>
         {prefix ? (
-          <AppText variant={textVariant} style={styles.prefix}>
+          <AppText variant={textVariant} style={[styles.affix, { fontSize }]}>
             {prefix}
           </AppText>
         ) : null}
@@ -87,11 +99,11 @@ export function TextField(props: TextFieldProps): ReactElement {
             setIsFocused(false);
             onBlur?.();
           }}
-          style={[styles.input, { fontFamily, color: colors.textPrimary }]}
+          style={[styles.input, { fontFamily, fontSize, color: colors.textPrimary }]}
         />
       </View>
       {suffix ? (
-        <AppText variant="caption" style={styles.suffix}>
+        <AppText variant="caption" style={styles.affix}>
           {suffix}
         </AppText>
       ) : null}
@@ -102,15 +114,13 @@ export function TextField(props: TextFieldProps): ReactElement {
 
 const styles = StyleSheet.create({
   value: { flex: 1, flexDirection: 'row', alignItems: 'center' },
-  prefix: { flexShrink: 0, fontSize: 16 },
   input: {
     flex: 1,
     minWidth: 0,
     minHeight: 24,
     padding: 0,
-    fontSize: 16,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  suffix: { flexShrink: 0 },
+  affix: { flexShrink: 0 },
 });

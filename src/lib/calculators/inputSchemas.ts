@@ -1,13 +1,9 @@
 // Field rules shared by the calculators. The messages appear under the fields.
 import { z } from 'zod';
 
-import { amountCentsSchema, positiveCentsSchema } from '../records/fieldSchemas';
+import { createRangeSchema, amountCentsSchema, positiveCentsSchema } from '../records/fieldSchemas';
 import { MAXIMUM_RATE_PERCENT, MAXIMUM_TERM_MONTHS } from './loan';
 import { convertTermToMonths, MONTHS_PER_YEAR, type Term } from './term';
-
-function createRangeSchema(minimum: number, maximum: number, message: string): z.ZodNumber {
-  return z.number(message).min(minimum, message).max(maximum, message);
-}
 
 /** Reads an empty field as 0. */
 function makeOptional(schema: z.ZodNumber): z.ZodType<number, number | null> {

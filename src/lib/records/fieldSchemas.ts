@@ -26,3 +26,8 @@ export const amountCentsSchema = z
   .int();
 
 export const positiveCentsSchema = amountCentsSchema.positive('Enter an amount above 0.');
+
+/** A number whose every error is `message`, which should name the range. */
+export function createRangeSchema(minimum: number, maximum: number, message: string): z.ZodNumber {
+  return z.number(message).min(minimum, message).max(maximum, message);
+}

@@ -2,7 +2,7 @@
 import { z } from 'zod';
 
 import { formatDollars } from '../money/formatMoney';
-import { idSchema, nameSchema } from '../records/fieldSchemas';
+import { createRangeSchema, idSchema, nameSchema } from '../records/fieldSchemas';
 import { filingStatusSchema } from '../tax/filingStatus';
 import { RMD_START_AGES } from '../tax/retirementAccountRules';
 
@@ -11,10 +11,6 @@ export const MAXIMUM_AGE = 120;
 export const MINIMUM_STOCK_PCT = 30;
 export const CLAIM_AGES = [62, 63, 64, 65, 66, 67, 68, 69, 70];
 const MAXIMUM_ROW_COUNT = 200;
-
-function createRangeSchema(minimum: number, maximum: number, message: string): z.ZodNumber {
-  return z.number(message).min(minimum, message).max(maximum, message);
-}
 
 function createIntegerSchema(noun: string, minimum: number, maximum: number): z.ZodNumber {
   const message = `Enter ${noun} from ${minimum} to ${maximum}.`;
