@@ -131,9 +131,14 @@ function generateMonthlyTransactions(today: CalendarDate): Transaction[] {
     ];
     cardDebtCents = -sum(cardRows, (row) => row.amountCents);
 
+    const formatId = (rowIndex: number): string => `sample-transaction-${month}-${rowIndex}`;
     return rows.map(({ day, ...fields }, rowIndex) =>
       createTransaction({
-        id: `sample-transaction-${month}-${rowIndex}`,
+        id: formatId(rowIndex),
+        // The inflow of a transfer directly follows its outflow.
+        transferPeerId: fields.isTransfer
+          ? formatId(rowIndex - Math.sign(fields.amountCents))
+          : null,
         date: `${month}-${String(day).padStart(2, '0')}`,
         ...fields,
       }),

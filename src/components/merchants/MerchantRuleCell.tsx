@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { Category } from '@/lib/categories/category';
 import type { MerchantRule } from '@/lib/merchants/merchantRule';
+import { formatDisplayName } from '@/lib/merchants/parsePayee';
 import { formatCount } from '@/lib/money/formatNumber';
 import { formatTags } from '@/lib/transactions/tags';
 
@@ -29,7 +30,7 @@ export function MerchantRuleCell({
   ];
   return (
     <ListCell
-      title={`“${rule.pattern}”`}
+      title={formatDisplayName(rule.pattern.toUpperCase())}
       subtitle={details.filter(Boolean).join(' · ')}
       icon={category ? getCategoryIcon(category) : 'storefront-outline'}
       accessoryIcon="chevron-forward"

@@ -19,17 +19,17 @@ test('lists a learned rule with its category and use count', async () => {
 test('replaces a rule whose words are edited', async () => {
   await renderApp('/settings/merchant-rules', { seedDatabase: seedRule });
 
-  await pressControl(/quillon/);
+  await pressControl(/Quillon/);
   await fillField('When the payee has these words', 'Quillon’s Garage');
   await pressControl('Save');
 
-  expect(screen.getByText(/quillon/)).toHaveTextContent('“quillons garage”');
+  expect(screen.getByText(/Quillon/)).toHaveTextContent('Quillons Garage');
 });
 
 test('deletes a rule', async () => {
   await renderApp('/settings/merchant-rules', { seedDatabase: seedRule });
 
-  await pressControl(/quillon/);
+  await pressControl(/Quillon/);
   await pressControl('Delete rule');
   await pressControl('Delete');
 

@@ -39,7 +39,7 @@ export const CREATE_TRANSACTIONS = `
   CREATE INDEX splitTransactionsByAccount ON transactions (
     accountId, date, amountCents, splits, isTransfer, id, hasNonAsciiText, searchText
   ) WHERE splits IS NOT NULL;
-  CREATE INDEX transactionsByAmount ON transactions (amountCents, unixepoch(date), accountId);
+  CREATE INDEX transactionsByAmount ON transactions (amountCents, unixepoch(date));
   CREATE INDEX transactionsByImportBatch ON transactions (importBatchId);
   CREATE INDEX transactionsByDate ON transactions (date);
   CREATE INDEX transactionsByChangeSequence ON transactions (changeSequence);

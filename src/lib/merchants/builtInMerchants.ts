@@ -7,10 +7,10 @@ import {
 /** Model-labelled US merchants and keywords, comma-separated, as `parsePayee` normalizes them. */
 const PATTERNS_BY_CATEGORY: Record<DefaultCategoryKey, string> = {
   housing: `mortgage, mtg, rent, hoa, apartments, property management, mr cooper, pennymac,
-    loancare, newrez`,
+    loancare, newrez, transfer to mortgage`,
   loans: `auto loan, car loan, student loan, student ln, loan payment, loan pmt, auto finance,
     navient, nelnet, mohela, aidvantage, sallie mae, toyota financial, honda finance, ford credit,
-    gm financial, capital one auto, affirm`,
+    gm financial, capital one auto, affirm, transfer to loan`,
   insurance: `insurance, ins prem, geico, state farm, allstate, progressive, liberty mutual,
     farmers ins, metlife, aflac, aetna, cigna, humana, blue cross, blue shield, unitedhealthcare`,
   phone: `wireless, broadband, internet service, verizon, vzwrlss, at t, att, t mobile, tmobile,

@@ -68,6 +68,12 @@ test('skips a learned rule whose category was deleted', () => {
   expect(categorizeRow('KROGER', { rules }).categoryId).toBe('category-groceries');
 });
 
+test('makes pay from a known merchant a salary, not a refund', () => {
+  expect(categorizeRow('STARBUCKS PAYROLL', { amountCents: 90_000 }).categoryId).toBe(
+    'category-salary',
+  );
+});
+
 test('never makes an outflow income by a keyword', () => {
   expect(categorizeRow('ACME PAYROLL').categoryId).toBeNull();
 });

@@ -38,15 +38,20 @@ export function createCategorizer(
     categories.map(({ id, group }) => [id, group]),
   );
 
+  function isIncomeCategory(categoryId: string): boolean {
+    return groupByCategoryId.get(categoryId) === 'income';
+  }
+
   function listBuiltInCategoryIds(input: CategorizerInput, words: string[]): string[] {
     const { rawPayee, amountCents, accountType } = input;
     if (TRANSFER_ACCOUNT_TYPES.includes(accountType)) return [getDefaultCategoryId('transfer')];
     if (accountType === 'creditCard' && amountCents > 0 && CARD_PAYMENT_PATTERN.test(rawPayee)) {
       return [getDefaultCategoryId('cardPayment')];
     }
-    return matchBuiltInRules(words)
-      .map(({ categoryId }) => categoryId)
-      .filter((categoryId) => amountCents > 0 || groupByCategoryId.get(categoryId) !== 'income');
+    const categoryIds = matchBuiltInRules(words).map(({ categoryId }) => categoryId);
+    // Income comes first, so that `STARBUCKS PAYROLL` is a salary and not a refund.
+    const incomeIds = amountCents > 0 ? categoryIds.filter(isIncomeCategory) : [];
+    return incomeIds.concat(categoryIds.filter((categoryId) => !isIncomeCategory(categoryId)));
   }
 
   /** A loan's side of a payment, or a purchase of a store's shares, must not count as spending. */

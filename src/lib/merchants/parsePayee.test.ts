@@ -20,7 +20,9 @@ test.each([
   ['CVS/PHARMACY #04412', 'CVS/Pharmacy'],
   ['CAFÉ ÉTOILE', 'Café Étoile'],
   ['ONLINE PAYMENT 5512090 TO DUNMERE WATER 04/12', 'Online Payment to Dunmere Water'],
+  ['CITY OF AUSTIN TX', 'City of Austin TX'],
   ['CHECK 1042', 'Check 1042'],
+  ['CARD PURCHASE 88214', 'Card Purchase 88214'],
   ['iFixit', 'iFixit'],
   ['', ''],
 ])('displays %j as %j', (rawPayee, expectedName) => {

@@ -10,6 +10,9 @@ export interface ParsedPayee {
   words: string[];
 }
 
+/** Longer descriptions are cut before matching; a merchant's name is near the start. */
+const MAXIMUM_PAYEE_LENGTH = 160;
+
 /** Words that describe a kind of transaction and identify no merchant. */
 const GENERIC_WORDS = new Set(
   'ach and at bill card check chk co corp credit debit deposit eft expense from inc llc ltd of on online pay payment pmt pos purchase recurring refund return the to withdrawal'.split(
@@ -55,16 +58,15 @@ function capitalizeWord(word: string, offset: number): string {
   return word[0] + word.slice(1).toLowerCase();
 }
 
-function formatDisplayName(tokens: string[]): string {
-  return tokens
-    .join(' ')
-    .replace(/[^ (/-]+/g, capitalizeWord)
-    .replace(/[ ,;:-]+$/, '');
+/** Converts the words of `text` that are in capitals to title case, apart from initialisms. */
+export function formatDisplayName(text: string): string {
+  return text.replace(/[^ (/-]+/g, capitalizeWord).replace(/[ ,;:-]+$/, '');
 }
 
 /** Finds the merchant in a statement's description or a typed payee. */
 export function parsePayee(rawPayee: string): ParsedPayee {
-  const tokens = tokenizePayee(rawPayee).map((token) => EXPANDED_TOKENS.get(token) ?? token);
+  const text = rawPayee.replace(/\s+/g, ' ').slice(0, MAXIMUM_PAYEE_LENGTH).trim();
+  const tokens = tokenizePayee(text).map((token) => EXPANDED_TOKENS.get(token) ?? token);
   const textTokens = tokens.filter((token, index) => index === 0 || !isReferenceToken(token));
   const words = normalizeTokens(textTokens);
 
@@ -74,7 +76,11 @@ export function parsePayee(rawPayee: string): ParsedPayee {
   for (const nameTokens of [leadingTokens, textTokens]) {
     const nameWords = nameTokens.length === textTokens.length ? words : normalizeTokens(nameTokens);
     if (nameWords.every(isGenericWord)) continue;
-    return { displayName: formatDisplayName(nameTokens), pattern: nameWords.join(' '), words };
+    return {
+      displayName: formatDisplayName(nameTokens.join(' ')),
+      pattern: nameWords.join(' '),
+      words,
+    };
   }
-  return { displayName: formatDisplayName(tokens) || rawPayee.trim(), pattern: '', words };
+  return { displayName: formatDisplayName(text), pattern: '', words };
 }

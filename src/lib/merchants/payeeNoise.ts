@@ -1,8 +1,5 @@
 // The text that US banks and payment processors add around a merchant's name.
 
-/** Longer descriptions are cut before matching; a merchant's name is near the start. */
-const MAXIMUM_PAYEE_LENGTH = 160;
-
 /** Prefixes of descriptions that always end with the merchant's city and state. */
 const LOCATED_PREFIX_PATTERN = /^(?:[a-z ]{0,30}authorized on [\d/]+|checkcard \d{4}) /i;
 
@@ -52,12 +49,13 @@ function removeLocation(tokens: string[], isLocationCertain: boolean): string[] 
     (isLocationCertain && AMBIGUOUS_STATE_CODES.has(tokens[stateIndex]));
   if (!endsWithState || stateIndex < 2) return tokens;
   const hasTwoWordCity = stateIndex > 2 && CITY_FIRST_WORD_PATTERN.test(tokens[stateIndex - 2]);
-  return tokens.slice(0, stateIndex - (hasTwoWordCity ? 2 : 1));
+  const cityIndex = stateIndex - (hasTwoWordCity ? 2 : 1);
+  // The location is the name in `CITY OF SALEM OR` and `UNIVERSITY OF WA`.
+  return tokens.includes('OF', cityIndex - 1) ? tokens : tokens.slice(0, cityIndex);
 }
 
 /** Splits a description into tokens, without its prefixes, trailing fields and location. */
-export function tokenizePayee(rawPayee: string): string[] {
-  const text = rawPayee.slice(0, MAXIMUM_PAYEE_LENGTH).replace(/\s+/g, ' ').trim();
+export function tokenizePayee(text: string): string[] {
   const unlocatedText = text.replace(LOCATED_PREFIX_PATTERN, '');
   const [nameText] = unlocatedText.replace(PREFIX_PATTERN, '').split(SUFFIX_PATTERN, 1);
   const tokens = nameText

@@ -16,7 +16,6 @@ const TRANSFER = {
   receivedCents: null,
   date: '2027-03-18',
   payee: '',
-  note: '',
   categoryId: null,
 };
 

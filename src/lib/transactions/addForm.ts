@@ -57,12 +57,12 @@ function buildTransfer(
   createId: () => string,
 ): Transaction[] {
   const { source, destination, isConversion } = accounts;
-  const { amountCents, receivedCents, date, note } = values;
+  const { amountCents, receivedCents, date } = values;
   const [outflowId, inflowId] = [createId(), createId()];
   const categoryId = getDefaultCategoryId(
     destination.type === 'creditCard' ? 'cardPayment' : 'transfer',
   );
-  const sharedFields = { date, note, categoryId, isTransfer: true };
+  const sharedFields = { date, categoryId, isTransfer: true };
   // A loan payment stays spending in the account that pays it.
   const isLoanPayment = destination.type === 'loan' && source.type !== 'loan';
 
@@ -95,11 +95,9 @@ export function buildTransactionsFromForm(
 ): Transaction[] {
   const transferAccounts = findTransferAccounts(values, accounts);
   if (transferAccounts) return buildTransfer(values, transferAccounts, createId);
-  const { type, accountId, date, payee, note, categoryId } = values;
+  const { type, accountId, date, payee, categoryId } = values;
   const amountCents = type === 'expense' ? -values.amountCents : values.amountCents;
-  return [
-    createTransaction({ id: createId(), accountId, date, amountCents, payee, note, categoryId }),
-  ];
+  return [createTransaction({ id: createId(), accountId, date, amountCents, payee, categoryId })];
 }
 
 /** Prefers the account `accountId`, then a checking account, then any that is not archived. */

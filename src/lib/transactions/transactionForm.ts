@@ -18,10 +18,10 @@ export const commonFieldsSchema = z.object({
   accountId: z.string('Choose an account.'),
   date: calendarDateSchema,
   payee: createTextSchema(MAXIMUM_PAYEE_LENGTH),
-  note: createTextSchema(MAXIMUM_NOTE_LENGTH),
 });
 
-export const editFormSchema = commonFieldsSchema.pick({ payee: true, note: true }).extend({
+export const editFormSchema = commonFieldsSchema.pick({ payee: true }).extend({
+  note: createTextSchema(MAXIMUM_NOTE_LENGTH),
   tagsText: tagsTextSchema,
   /** Saves the payee and tags in the merchant's rule. */
   updatesRule: z.boolean(),

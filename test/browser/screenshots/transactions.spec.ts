@@ -44,6 +44,10 @@ test('editing a transaction', async ({ page }) => {
   await pressButton(page, /^Hollis & Pike/);
   await captureScreen(page, 'transaction');
 
+  await pressButton(page, 'Edit');
+  await captureScreen(page, 'transaction-edit');
+  await pressButton(page, 'Close');
+
   await pressButton(page, 'Split between categories');
   await fillField(page, 'Amount of part 2', '60');
   await captureScreen(page, 'transaction-split-error');

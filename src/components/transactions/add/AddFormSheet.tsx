@@ -50,7 +50,6 @@ export function AddFormSheet({
     receivedCents: null,
     date: today,
     payee: '',
-    note: '',
     categoryId: null,
   });
 
@@ -92,24 +91,23 @@ export function AddFormSheet({
         onOpenKeypad={() => setIsKeypadOpen(true)}
       />
       {type === 'transfer' ? (
-        <GridRow>
+        <>
           <AccountSelectField label="From" {...form.bindField('accountId')} />
           <AccountSelectField
             label="To"
             isSelectable={({ id }) => id !== accountId}
             {...form.bindField('destinationAccountId')}
           />
-        </GridRow>
+        </>
       ) : (
         <>
-          <TextField
-            label="Payee"
-            autoCapitalize="words"
-            onFocus={closeKeypad}
-            {...form.bindField('payee')}
-          />
           <GridRow minimumColumnWidth={150}>
-            <AccountSelectField {...form.bindField('accountId')} />
+            <TextField
+              label="Payee"
+              autoCapitalize="words"
+              onFocus={closeKeypad}
+              {...form.bindField('payee')}
+            />
             <CategoryField
               groups={listGroupsByLikelihood(type === 'deposit')}
               value={categoryId}
@@ -119,6 +117,7 @@ export function AddFormSheet({
               }}
             />
           </GridRow>
+          <AccountSelectField {...form.bindField('accountId')} />
         </>
       )}
       {transferAccounts?.isConversion && (
@@ -130,7 +129,6 @@ export function AddFormSheet({
         />
       )}
       <DateChips {...form.bindField('date')} />
-      <TextField label="Note" onFocus={closeKeypad} {...form.bindField('note')} />
     </FormSheet>
   );
 }

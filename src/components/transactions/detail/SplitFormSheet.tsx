@@ -77,7 +77,7 @@ export function SplitFormSheet({
     >
       <SectionHeader title="Part 1" />
       <ValueRow
-        label="What the other parts leave"
+        label="What’s left"
         value={formatCents(firstPartCents, { currency })}
         color={firstPartCents > 0 ? 'textPrimary' : 'negative'}
       />

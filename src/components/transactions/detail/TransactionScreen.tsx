@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useMerchantOffer } from '@/hooks/merchants/useMerchantOffer';
 import { useGuardedAction } from '@/hooks/subscription/useGuardedAction';
-import { listGroupsByLikelihood } from '@/lib/categories/category';
+import { CATEGORY_GROUP_LABELS, listGroupsByLikelihood } from '@/lib/categories/category';
 import { formatTags } from '@/lib/transactions/tags';
 import type { TransactionEntry } from '@/lib/transactions/transactionEntry';
 
@@ -17,6 +17,7 @@ import { getCategoryAppearance } from '../entryAppearance';
 import { TransactionCard } from '../TransactionCard';
 import { DeleteTransactionDialog } from './DeleteTransactionDialog';
 import { EditFormSheet } from './EditFormSheet';
+import { PayeeHistorySection } from './PayeeHistorySection';
 import { SourceSection } from './SourceSection';
 import { SplitFormSheet } from './SplitFormSheet';
 import { SplitSection } from './SplitSection';
@@ -35,6 +36,7 @@ export function TransactionScreen({ entry }: { entry: TransactionEntry }): React
     onPress: () => openOverlay('edit'),
   } as const;
   const category = getCategoryAppearance(entry);
+  const group = entry.categories[0]?.group;
 
   return (
     <Screen header={<ScreenHeader title="Transaction" action={editAction} />}>
@@ -45,7 +47,11 @@ export function TransactionScreen({ entry }: { entry: TransactionEntry }): React
           <ListCell
             title={category.label}
             titleColor={category.tone === 'warning' ? 'warning' : 'textPrimary'}
-            subtitle={isTransfer ? 'Category · not spending or income' : 'Category'}
+            subtitle={
+              isTransfer
+                ? 'Not counted as spending or income'
+                : group && CATEGORY_GROUP_LABELS[group]
+            }
             icon={category.icon}
             iconTone={category.tone}
             accessoryIcon="chevron-forward"
@@ -79,6 +85,7 @@ export function TransactionScreen({ entry }: { entry: TransactionEntry }): React
       </CellGroup>
       {transferPeerId !== null && <TransferPeerSection peerId={transferPeerId} />}
       <SourceSection transaction={transaction} />
+      {!isTransfer && transaction.payee !== '' && <PayeeHistorySection transaction={transaction} />}
       <ActionButton
         variant="destructive"
         label="Delete transaction"
