@@ -10,7 +10,7 @@ import type { HoldingValue } from './valueHolding';
 const QUANTITY_UNITS: Partial<Record<HoldingKind, string>> = { option: 'contract', crypto: 'coin' };
 
 /** Formats a price with at least 2 decimals: `$301.40`, `$0.000012`. */
-export function formatPrice(price: string, currency: string): string {
+function formatPrice(price: string, currency: string): string {
   const value = new Big(price);
   const digits = value.round(2).eq(value) ? value.toFixed(2) : value.toFixed();
   return getCurrencySymbol(currency) + groupDigits(digits);

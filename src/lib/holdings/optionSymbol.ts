@@ -8,7 +8,7 @@ const OCC_SYMBOL_PATTERN = /^([A-Z0-9]{1,6})(\d{2})(\d{2})(\d{2})([CP])(\d{8})$/
 const STRIKE_SCALE = 1_000;
 const STRIKE_DIGIT_COUNT = 8;
 
-export interface OptionContract {
+interface OptionContract {
   root: string;
   expirationDate: CalendarDate;
   optionType: 'call' | 'put';

@@ -25,7 +25,7 @@ export interface Position extends HoldingValue {
 
 export type PositionGrouping = 'none' | 'symbol' | 'account';
 
-export interface PositionGroup {
+interface PositionGroup {
   key: string;
   label: string;
   positions: Position[];

@@ -37,7 +37,7 @@ export interface MonthEndCheckpoint extends AccountMonth {
 }
 
 /** Each list is in ascending date order. */
-export interface HistorySources {
+interface HistorySources {
   runningTotals: RunningTotal[];
   checkpoints: MonthEndCheckpoint[];
   holdingSnapshots: (AccountMonth & { valueCents: number | null })[];
