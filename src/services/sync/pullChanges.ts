@@ -48,9 +48,10 @@ async function pullPages(
   do {
     context.throwIfCancelled();
     page = await cloudStore.pullRecords(cursor);
+    if (page.records.length > 0) await updateSyncState(storage, { isPullIncomplete: true });
     await mergeRecords(context, page.records);
     cursor = page.cursor;
-    await updateSyncState(storage, { cursor });
+    await updateSyncState(storage, { cursor, isPullIncomplete: page.hasMore });
     recordCount += page.records.filter((record) => !isTombstone(record)).length;
     if (recordCount > 0) reportProgress?.(recordCount);
   } while (page.hasMore);

@@ -11,6 +11,8 @@ const syncStateSchema = z.object({
   accountId: z.string().nullable(),
   /** `null` makes the next sync pull and push everything. */
   cursor: z.string().nullable(),
+  /** Whether a pull has merged some of the cloud's changes and not yet the rest. */
+  isPullIncomplete: z.boolean(),
   pushedSequence: z.int(),
   /** Changes at or below `pushedSequence` that the cloud refused. */
   refusals: z.array(z.object({ tableName: z.string(), id: z.string(), providerCode: z.string() })),
@@ -27,6 +29,7 @@ export const INITIAL_SYNC_STATE: SyncState = {
   pauseReason: null,
   accountId: null,
   cursor: null,
+  isPullIncomplete: false,
   pushedSequence: 0,
   refusals: [],
   imageNames: [],
