@@ -10,6 +10,7 @@ import { TextDatePicker } from '../fakes/TextDatePicker';
 import { addPreviewStyles } from './addPreviewStyles';
 import { openBrowserImageStore } from './browserImageStore';
 import { browserFilePicker } from './browserFilePicker';
+import { browserPhotoLibrary } from './browserPhotoLibrary';
 import { downloadFileSharer } from './downloadFileSharer';
 import { previewDeviceLock } from './previewDeviceLock';
 import { webWorkerThread } from './webWorkerThread';
@@ -26,5 +27,6 @@ export async function createPreviewServices(): Promise<DeviceServices> {
     fileSharer: downloadFileSharer,
     imageStore: await openBrowserImageStore(),
     simulationWorker: createWorkerPool(() => webWorkerThread),
+    photoLibrary: browserPhotoLibrary,
   };
 }

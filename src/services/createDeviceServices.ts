@@ -4,6 +4,7 @@ import { NativeDatePicker } from './datePicker/NativeDatePicker';
 import { nativeFilePicker } from './filePicker/nativeFilePicker';
 import { nativeFileSharer } from './fileSharer/nativeFileSharer';
 import { createNativeImageStore } from './images/nativeImageStore';
+import { nativePhotoLibrary } from './photoLibrary/nativePhotoLibrary';
 import type { DeviceServices } from './services';
 import { createWorkerPool } from './simulation/workerPool';
 import { createWorkletThread } from './simulation/workletThread';
@@ -17,5 +18,6 @@ export function createDeviceServices(): DeviceServices {
     fileSharer: nativeFileSharer,
     imageStore: createNativeImageStore(),
     simulationWorker: createWorkerPool(createWorkletThread),
+    photoLibrary: nativePhotoLibrary,
   };
 }

@@ -8,6 +8,7 @@ import type { DatePicker } from './datePicker/datePicker';
 import type { FilePicker } from './filePicker/filePicker';
 import type { FileSharer } from './fileSharer/fileSharer';
 import type { ImageStore } from './images/imageStore';
+import type { PhotoLibrary } from './photoLibrary/photoLibrary';
 import type { BuildSettings } from './settings/buildSettings';
 import type { QuoteSource } from './quotes/quoteSource';
 import type { SimulationWorker } from './simulation/simulationWorker';
@@ -21,6 +22,7 @@ export interface DeviceServices {
   fileSharer: FileSharer;
   imageStore: ImageStore;
   simulationWorker: SimulationWorker;
+  photoLibrary: PhotoLibrary;
 }
 
 /** Everything that an entry point hands to the app. */

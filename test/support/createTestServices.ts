@@ -5,6 +5,7 @@ import { createFakeCloudStore } from '@dev/fakes/cloud/fakeCloudStore';
 import { createFakeConnectivity } from '@dev/fakes/fakeConnectivity';
 import { createFakeDeviceLock } from '@dev/fakes/fakeDeviceLock';
 import { createFakeFilePicker } from '@dev/fakes/fakeFilePicker';
+import { createFakePhotoLibrary } from '@dev/fakes/fakePhotoLibrary';
 import { createFakeQuoteSource } from '@dev/fakes/fakeQuoteSource';
 import { TextDatePicker } from '@dev/fakes/TextDatePicker';
 
@@ -24,6 +25,7 @@ export async function createTestServices(): Promise<Services> {
     filePicker: createFakeFilePicker(),
     fileSharer: { shareFile: jest.fn() },
     imageStore: createMemoryImageStore(),
+    photoLibrary: createFakePhotoLibrary(),
     quoteSource: createFakeQuoteSource(),
     simulationWorker: directWorker,
   };
