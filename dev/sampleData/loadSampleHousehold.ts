@@ -4,6 +4,8 @@ import type { CalendarDate } from '@/lib/dates/calendarDate';
 import type { Services } from '@/services/services';
 
 import { saveSampleAccounts } from './accounts';
+import { saveSampleGoals } from './goals';
+import { saveSampleRoadmap } from './roadmap';
 import { saveSampleTransactions } from './transactions';
 import { saveSampleHoldings } from './holdings';
 import { analyzeSamplePlans, saveSamplePlans } from './retirementPlans';
@@ -17,6 +19,8 @@ const SAMPLE_STEPS: ((writer: SqlWriter, today: CalendarDate) => Promise<void>)[
   saveSampleTransactions,
   saveSampleHoldings,
   saveSampleValueHistory,
+  saveSampleGoals,
+  saveSampleRoadmap,
 ];
 
 export async function loadSampleHousehold(services: Services): Promise<void> {

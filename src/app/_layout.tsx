@@ -6,6 +6,7 @@ import { AppLockGate } from '@/components/app-lock/AppLockGate';
 import { BackgroundTasks } from '@/components/app/BackgroundTasks';
 import { QueryProvider } from '@/components/app/QueryProvider';
 import { RootNavigator } from '@/components/app/RootNavigator';
+import { GoalCelebration } from '@/components/goals/celebration/GoalCelebration';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { Snackbar } from '@/components/ui/Snackbar';
 
@@ -20,6 +21,7 @@ export default function RootLayout(): ReactElement {
           <AppLockGate>
             <OverlayHost>
               <RootNavigator />
+              <GoalCelebration />
             </OverlayHost>
             <Snackbar />
           </AppLockGate>

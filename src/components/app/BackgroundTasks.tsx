@@ -1,3 +1,4 @@
+import { useAchievementCoordinator } from '@/hooks/goals/useAchievementCoordinator';
 import { useQuoteRefresher } from '@/hooks/holdings/useQuoteRefresher';
 import { useSnapshotRecorder } from '@/hooks/net-worth/useSnapshotRecorder';
 import { useSubscriptionRefresh } from '@/hooks/subscription/useSubscriptionRefresh';
@@ -9,5 +10,6 @@ export function BackgroundTasks(): null {
   useBackgroundSync();
   useQuoteRefresher();
   useSnapshotRecorder();
+  useAchievementCoordinator();
   return null;
 }

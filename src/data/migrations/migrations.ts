@@ -1,5 +1,6 @@
 import { CREATE_CHANGE_TRACKING } from './createChangeTracking';
 import { CREATE_ACCOUNTS } from './createAccounts';
+import { CREATE_GOALS } from './createGoals';
 import { CREATE_HELD_RECORDS } from './createHeldRecords';
 import { CREATE_HOLDINGS } from './createHoldings';
 import { CREATE_IMPORT_BATCHES } from './createImportBatches';
@@ -20,4 +21,5 @@ export const MIGRATIONS: readonly string[] = [
   CREATE_TRANSACTIONS,
   CREATE_HELD_RECORDS,
   CREATE_IMPORT_BATCHES,
+  CREATE_GOALS,
 ];

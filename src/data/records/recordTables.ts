@@ -2,11 +2,13 @@ import { accountTable } from '../accounts/accountTable';
 import { balanceCheckpointTable } from '../accounts/balanceCheckpointTable';
 import { categoryTable } from '../categories/categoryTable';
 import { exchangeRateTable } from '../currencies/exchangeRateTable';
+import { goalTable } from '../goals/goalTable';
 import { holdingTable } from '../holdings/holdingTable';
 import { csvMappingTable, importBatchTable } from '../import/importTables';
 import { merchantRuleTable } from '../merchants/merchantRuleTable';
 import { holdingSnapshotTable } from '../net-worth/holdingSnapshotTable';
 import { planTable } from '../retirement/planTable';
+import { roadmapColumnTable } from '../roadmap/roadmapColumnTable';
 import { transactionTable } from '../transactions/transactionTable';
 import { plannedYearTable, withdrawalTable } from '../withdrawals/withdrawalTables';
 import type { RecordTable } from './recordTable';
@@ -27,4 +29,6 @@ export const RECORD_TABLES: readonly RecordTable[] = [
   csvMappingTable,
   transactionTable,
   merchantRuleTable,
+  goalTable,
+  roadmapColumnTable,
 ];

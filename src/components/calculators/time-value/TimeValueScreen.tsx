@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { SaveAsGoalCell } from '@/components/goals/SaveAsGoalCell';
 import { useCalculator } from '@/hooks/calculators/useCalculator';
 import { SAVINGS_CALCULATOR } from '@/lib/calculators/savingsCalculator';
 
@@ -23,6 +24,7 @@ export function TimeValueScreen(): ReactElement {
     >
       <SavingsForm form={form} />
       <SavingsTimingControls form={form} />
+      {result && <SaveAsGoalCell result={result} />}
       {result && <SavingsTable result={result} />}
     </CalculatorScreen>
   );

@@ -1,0 +1,1 @@
+export { VisionBoardScreen as default } from '@/components/goals/VisionBoardScreen';

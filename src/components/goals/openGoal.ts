@@ -1,0 +1,5 @@
+import { router } from 'expo-router';
+
+export function openGoal(goalId: string): void {
+  router.push({ pathname: '/goals/[goalId]', params: { goalId } });
+}

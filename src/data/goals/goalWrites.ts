@@ -1,0 +1,58 @@
+import { group } from 'd3-array';
+
+import { convertToCalendarDate, type CalendarDate } from '@/lib/dates/calendarDate';
+import type { Goal, GoalFormValues } from '@/lib/goals/goal';
+import { sumLinkedValue } from '@/lib/goals/linkedAccounts';
+
+import { listAccountValues } from '../accounts/listAccountValues';
+import type { SqlWriter } from '../database/database';
+import { findRecord, listRecords } from '../records/readRecords';
+import { saveRecords, updateRecord } from '../records/writeRecords';
+import { goalTable } from './goalTable';
+
+const NOT_REACHED = { achievedAt: null, celebratedAt: null };
+
+/** Creates or edits a goal. Raising a reached goal's target above its linked value reopens it. */
+export async function saveGoal(
+  writer: SqlWriter,
+  id: string,
+  values: GoalFormValues,
+  today: CalendarDate,
+): Promise<void> {
+  const storedGoal = await findRecord(writer, goalTable, id);
+  const goal = { id, ...NOT_REACHED, ...storedGoal, ...values };
+  await saveRecords(writer, goalTable, [goal]);
+
+  if (storedGoal?.achievedAt && goal.targetCents > storedGoal.targetCents) {
+    const accountValues = await listAccountValues(writer, today, goal.currency);
+    if (sumLinkedValue(goal, accountValues) < goal.targetCents) await reopenGoal(writer, id);
+  }
+}
+
+export function reopenGoal(writer: SqlWriter, id: string): Promise<void> {
+  return updateRecord(writer, goalTable, id, NOT_REACHED);
+}
+
+/** Sets `achievedAt` to `now` on each open goal whose linked accounts are worth its target. */
+export async function markReachedGoals(writer: SqlWriter, now: number): Promise<void> {
+  const openGoals = await listRecords(writer, goalTable, 'WHERE achievedAt IS NULL');
+  for (const [currency, goals] of group(openGoals, (goal) => goal.currency)) {
+    const accountValues = await listAccountValues(writer, convertToCalendarDate(now), currency);
+    const reachedGoals = goals
+      .filter((goal) => sumLinkedValue(goal, accountValues) >= goal.targetCents)
+      .map((goal) => ({ ...goal, achievedAt: now }));
+    await saveRecords(writer, goalTable, reachedGoals);
+  }
+}
+
+/** Sets `celebratedAt` to `now` on each reached goal that lacks it, and returns those goals. */
+export async function markCelebratedGoals(writer: SqlWriter, now: number): Promise<Goal[]> {
+  const goals = await listRecords(
+    writer,
+    goalTable,
+    'WHERE achievedAt IS NOT NULL AND celebratedAt IS NULL ORDER BY targetCents',
+  );
+  const celebratedGoals = goals.map((goal) => ({ ...goal, celebratedAt: now }));
+  await saveRecords(writer, goalTable, celebratedGoals);
+  return celebratedGoals;
+}

@@ -1,0 +1,9 @@
+import { roadmapColumnSchema, type RoadmapColumn } from '@/lib/roadmap/roadmapColumn';
+
+import type { RecordTable } from '../records/recordTable';
+
+export const roadmapColumnTable: RecordTable<RoadmapColumn> = {
+  name: 'roadmapColumns',
+  schema: roadmapColumnSchema,
+  jsonFields: ['monthlyBudgetCents'],
+};
