@@ -37,6 +37,13 @@ test('refuses a target of 0', async () => {
   expect(screen.getByText('Enter an amount above 0.')).toBeVisible();
 });
 
+test('points from the Save button to an invalid field', async () => {
+  await startNewGoal();
+  await fillField('Name', ' ');
+  await pressControl('Save');
+  expect(screen.getByText('Check the highlighted fields above.')).toBeVisible();
+});
+
 test('shows an edited target', async () => {
   await renderApp('/goals/goal-1', { seedDatabase: saveGoalWithAccount });
   await pressControl('Goal options');

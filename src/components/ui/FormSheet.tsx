@@ -6,6 +6,7 @@ import type { SchemaForm } from '@/hooks/forms/useSchemaForm';
 import { showSnackbar } from '@/stores/snackbarStore';
 
 import { ActionButton } from './ActionButton';
+import { AppText } from './AppText';
 import type { Action } from './controlTypes';
 import { DiscardDialog } from './DiscardDialog';
 import { Sheet, type SheetProps } from './Sheet';
@@ -24,6 +25,7 @@ interface FormSheetProps<Values extends FieldValues> extends SheetProps {
 export function FormSheet<Values extends FieldValues>(props: FormSheetProps<Values>): ReactElement {
   const { title, form, onSave, onClose, saveLabel = 'Save', savedMessage, deleteAction } = props;
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const [hasFailedSubmit, setHasFailedSubmit] = useState(false);
 
   async function saveValues(values: Values): Promise<void> {
     const { isSaved } = await onSave(values);
@@ -37,10 +39,16 @@ export function FormSheet<Values extends FieldValues>(props: FormSheetProps<Valu
     <>
       <Sheet title={title} onClose={form.isDirty ? () => setIsConfirmingDiscard(true) : onClose}>
         {props.children}
+        {hasFailedSubmit && Object.keys(form.errors).length > 0 && (
+          // In a long form, the invalid field is scrolled out of view.
+          <AppText variant="caption" color="negative" align="center">
+            Check the highlighted fields above.
+          </AppText>
+        )}
         <ActionButton
           label={saveLabel}
           isBusy={form.isSubmitting}
-          onPress={() => void form.submitForm(saveValues)}
+          onPress={() => void form.submitForm(saveValues, () => setHasFailedSubmit(true))}
         />
         {deleteAction && <ActionButton {...deleteAction} variant="destructive" />}
       </Sheet>
