@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useAccounts } from '@/hooks/accounts/useAccounts';
 import type { FieldBinding } from '@/hooks/forms/useSchemaForm';
+import { toggleItem } from '@/lib/transactions/toggleItem';
 
 import { AccountFormSheet } from '../accounts/AccountFormSheet';
 import { AppText } from '../ui/AppText';
@@ -16,9 +17,7 @@ export function LinkedAccountsField({ value, onChange }: FieldBinding<string[]>)
   const [isAddingAccount, setIsAddingAccount] = useState(false);
 
   function toggleAccount(accountId: string): void {
-    onChange(
-      value.includes(accountId) ? value.filter((id) => id !== accountId) : [...value, accountId],
-    );
+    onChange(toggleItem(value, accountId));
   }
 
   return (
