@@ -88,3 +88,12 @@ test('saves a Time Value result as a goal', async () => {
     { tier: 'vision', targetCents: 30_782_969, targetDate: '2052-03-18', annualRatePercent: 5 },
   ]);
 });
+
+test.each([
+  ['Roadmap, Near-term and stretch', '/roadmap'],
+  ['Vision Board, 1 goal in progress', '/vision-board'],
+])('opens "%s" from the Plan tab', async (tileName, expectedPathname) => {
+  await renderApp('/plan', { seedDatabase: saveGoalWithAccount });
+  await pressControl(tileName);
+  expect(screen).toHavePathname(expectedPathname);
+});

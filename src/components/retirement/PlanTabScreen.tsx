@@ -4,6 +4,7 @@ import { useOpenNewPlan } from '@/hooks/retirement/planRoutes';
 import { usePlans } from '@/hooks/retirement/usePlans';
 
 import { CalculatorLinks } from '../calculators/CalculatorLinks';
+import { GoalLinks } from '../goals/GoalLinks';
 import { EmptyState } from '../ui/EmptyState';
 import { QueryView } from '../ui/QueryView';
 import { Screen } from '../ui/Screen';
@@ -34,6 +35,7 @@ export function PlanTabScreen(): ReactElement {
         }
       </QueryView>
       <CalculatorLinks />
+      <GoalLinks />
     </Screen>
   );
 }

@@ -1,15 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { goalTable } from '@/data/goals/goalTable';
-import { RECORD_TABLES } from '@/data/records/recordTables';
 import { transactionTable } from '@/data/transactions/transactionTable';
-import { createSyncCoordinator } from '@/services/sync/syncCoordinator';
 import { createFakeCloudStore } from '@dev/fakes/cloud/fakeCloudStore';
 import { createFakeDeviceLock } from '@dev/fakes/fakeDeviceLock';
-import { createTestServices } from '@test/support/createTestServices';
 import { buildGoal, saveGoalWithAccount } from '@test/support/goalFixtures';
 import { buildTransaction } from '@test/support/ledgerFixtures';
 import { flushUpdates, pressControl, renderApp } from '@test/support/renderApp';
+import { createTestDevice } from '@test/support/sync/testDevice';
 import { readRecords, seedRecords } from '@test/support/testDatabase';
 
 import { Confetti } from './Confetti';
@@ -24,22 +22,11 @@ function saveMetGoal(writer) {
 /** Returns a cloud that holds another device's goal and `transactions`, one record a page. */
 async function createCloudWithGoal(goalFields, transactions) {
   const cloudStore = createFakeCloudStore({ pageSize: 1 });
-  const services = { ...(await createTestServices()), cloudStore };
-  await services.database.runTransaction((writer) => saveGoalWithAccount(writer, goalFields));
-  const items = new Map();
-  const storage = {
-    getItem: async (key) => items.get(key),
-    setItem: async (key, value) => items.set(key, value),
-  };
-  const coordinator = createSyncCoordinator({
-    ...services,
-    storage,
-    tables: RECORD_TABLES,
-    reportStatus: jest.fn(),
-  });
-  await coordinator.syncNow();
-  await seedRecords(services.database, transactionTable, transactions);
-  await coordinator.syncNow();
+  const device = await createTestDevice(cloudStore);
+  await device.database.runTransaction((writer) => saveGoalWithAccount(writer, goalFields));
+  await device.syncNow();
+  await seedRecords(device.database, transactionTable, transactions);
+  await device.syncNow();
   return cloudStore;
 }
 
