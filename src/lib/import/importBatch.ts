@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
-import { amountCentsSchema, calendarDateSchema, idSchema } from '../records/fieldSchemas';
+import { calendarDateSchema, idSchema } from '../records/fieldSchemas';
+
+const optionalCentsSchema = z.number().int().nullable();
 
 /** One committed statement of one account. A previewed or cancelled statement is not stored. */
 export const importBatchSchema = z.object({
@@ -9,15 +11,40 @@ export const importBatchSchema = z.object({
   fileName: z.string(),
   /** `ofx` includes QFX and QBO, which have the same content. */
   format: z.enum(['ofx', 'csv', 'pdf']),
+  /** The result of `getOriginKey`, by which the next statement finds its account. */
+  originKey: z.string().nullable(),
   /** The dates that the statement covers; `null` when it has no period and no rows. */
   period: z.object({ startDate: calendarDateSchema, endDate: calendarDateSchema }).nullable(),
-  startBalanceCents: amountCentsSchema.nullable(),
-  endBalanceCents: amountCentsSchema.nullable(),
-  /** The start balance plus the rows; `null` without a start balance. */
-  computedEndCents: z.number().int().nullable(),
+  /** As stated, or else the end balance less the rows. */
+  startBalanceCents: optionalCentsSchema,
+  endBalanceCents: optionalCentsSchema,
+  /** The start plus the rows of the balance check; `null` when no check was possible. */
+  computedEndCents: optionalCentsSchema,
+  skippedDuplicateCount: z.number().int().nonnegative(),
   status: z.enum(['validated', 'mismatchAccepted']),
   /** Epoch milliseconds. */
   createdAt: z.number().int(),
 });
 
 export type ImportBatch = z.infer<typeof importBatchSchema>;
+
+export interface PastImport extends ImportBatch {
+  /** The batch's transactions that still exist. */
+  transactionCount: number;
+}
+
+/** Lists the later batches that may have skipped rows as duplicates of those of `batch`. */
+export function listDependentBatches(
+  { period, createdAt }: ImportBatch,
+  accountBatches: readonly ImportBatch[],
+): ImportBatch[] {
+  if (!period) return [];
+  return accountBatches.filter(
+    (other) =>
+      other.createdAt > createdAt &&
+      other.skippedDuplicateCount > 0 &&
+      other.period !== null &&
+      other.period.startDate <= period.endDate &&
+      other.period.endDate >= period.startDate,
+  );
+}

@@ -9,7 +9,7 @@ export type DuplicateCandidate = Pick<
   'id' | 'date' | 'postedDate' | 'payee' | 'rawPayee' | 'fitId'
 >;
 
-function listDates({ date, postedDate }: DuplicateCandidate): CalendarDate[] {
+export function listDates({ date, postedDate }: DuplicateCandidate): CalendarDate[] {
   return postedDate === null ? [date] : [date, postedDate];
 }
 
@@ -21,6 +21,12 @@ function areDatesClose(first: DuplicateCandidate, second: DuplicateCandidate): b
   );
 }
 
+export function haveSimilarPayees(first: DuplicateCandidate, second: DuplicateCandidate): boolean {
+  // A transaction added by hand without a payee has only its amount and date to go by.
+  if (first.rawPayee === '' || second.rawPayee === '') return true;
+  return first.payee === second.payee || arePayeesSimilar(first.rawPayee, second.rawPayee);
+}
+
 /** Tells whether two stored transactions with the same account and amount can be one event. */
 export function arePossibleDuplicates(
   first: DuplicateCandidate,
@@ -28,7 +34,5 @@ export function arePossibleDuplicates(
 ): boolean {
   if (!areDatesClose(first, second)) return false;
   if (first.fitId !== null && first.fitId === second.fitId) return true;
-  // A transaction added by hand without a payee has only its amount and date to go by.
-  if (first.rawPayee === '' || second.rawPayee === '') return true;
-  return first.payee === second.payee || arePayeesSimilar(first.rawPayee, second.rawPayee);
+  return haveSimilarPayees(first, second);
 }

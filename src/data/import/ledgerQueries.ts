@@ -1,0 +1,125 @@
+// What an import reads from the ledger.
+import { addDaysToDate, type CalendarDate } from '@/lib/dates/calendarDate';
+import { TRANSFER_WINDOW_DAYS } from '@/lib/import/proposeTransfers';
+import { getDateRange } from '@/lib/import/statementCoverage';
+import { DUPLICATE_WINDOW_DAYS, listDates } from '@/lib/transactions/duplicates';
+import type { Transaction } from '@/lib/transactions/transaction';
+
+import { CHECKPOINTS_SQL, readAccountBalance } from '../accounts/balances';
+import type { SqlReader } from '../database/database';
+import { listRecords } from '../records/readRecords';
+import { transactionTable } from '../transactions/transactionTable';
+
+/** No bank posts a transaction later than this after its date. */
+const MAXIMUM_POSTING_DELAY_DAYS = 90;
+
+/** True for a transaction that has no opposite side, or whose opposite side was deleted. */
+export const UNPAIRED_SQL = `NOT EXISTS (
+  SELECT 1 FROM transactions AS peer WHERE peer.id = transactions.transferPeerId)`;
+
+interface NearbySearch {
+  /** SQL in which `?1` is `accountId`. */
+  condition: string;
+  accountId: string;
+  windowDays: number;
+  /** -1 finds the opposite amounts. */
+  sign: 1 | -1;
+}
+
+/** Lists the transactions that have the amount of one of `rows`, and lie near the rows' dates. */
+async function listNearbyTransactions(
+  reader: SqlReader,
+  rows: readonly Transaction[],
+  { condition, accountId, windowDays, sign }: NearbySearch,
+): Promise<Transaction[]> {
+  const range = getDateRange(rows.flatMap(listDates));
+  if (!range) return [];
+  const startDate = addDaysToDate(range.startDate, -windowDays);
+  return listRecords(
+    reader,
+    transactionTable,
+    `WHERE ${condition}
+       AND date BETWEEN ?2 AND ?3 AND (date >= ?4 OR postedDate >= ?4)
+       AND amountCents IN (SELECT value FROM json_each(?5))`,
+    [
+      accountId,
+      addDaysToDate(startDate, -MAXIMUM_POSTING_DELAY_DAYS),
+      addDaysToDate(range.endDate, windowDays),
+      startDate,
+      JSON.stringify(rows.map(({ amountCents }) => sign * amountCents)),
+    ],
+  );
+}
+
+export function listDuplicateCandidates(
+  reader: SqlReader,
+  accountId: string,
+  rows: readonly Transaction[],
+): Promise<Transaction[]> {
+  return listNearbyTransactions(reader, rows, {
+    condition: 'accountId = ?1',
+    accountId,
+    windowDays: DUPLICATE_WINDOW_DAYS,
+    sign: 1,
+  });
+}
+
+export function listTransferCandidates(
+  reader: SqlReader,
+  accountId: string,
+  rows: readonly Transaction[],
+): Promise<Transaction[]> {
+  return listNearbyTransactions(reader, rows, {
+    condition: `accountId <> ?1 AND ${UNPAIRED_SQL}`,
+    accountId,
+    windowDays: TRANSFER_WINDOW_DAYS,
+    sign: -1,
+  });
+}
+
+export async function countAccountTransactions(
+  reader: SqlReader,
+  accountId: string,
+): Promise<number> {
+  const [{ transactionCount }] = await reader.queryRows<{ transactionCount: number }>(
+    'SELECT count(*) AS transactionCount FROM transactions WHERE accountId = ?',
+    [accountId],
+  );
+  return transactionCount;
+}
+
+/** Returns the date of the account's latest checkpoint, which may be its opening date. */
+export async function readLatestCheckpointDate(
+  reader: SqlReader,
+  accountId: string,
+): Promise<CalendarDate | null> {
+  const [{ date }] = await reader.queryRows<{ date: CalendarDate | null }>(
+    `SELECT max(date) AS date FROM (${CHECKPOINTS_SQL}) WHERE accountId = ?`,
+    [accountId],
+  );
+  return date;
+}
+
+/** Totals the transactions that were made by `date` and that the bank posted after it. */
+export async function sumUnpostedCents(
+  reader: SqlReader,
+  accountId: string,
+  date: CalendarDate,
+): Promise<number> {
+  const [{ totalCents }] = await reader.queryRows<{ totalCents: number }>(
+    `SELECT coalesce(sum(amountCents), 0) AS totalCents FROM transactions
+     WHERE accountId = ?1 AND date BETWEEN ?2 AND ?3 AND postedDate > ?3`,
+    [accountId, addDaysToDate(date, -MAXIMUM_POSTING_DELAY_DAYS), date],
+  );
+  return totalCents;
+}
+
+/** Returns the account's balance at the end of `date` as its bank would state it. */
+export async function readPostedBalance(
+  reader: SqlReader,
+  accountId: string,
+  date: CalendarDate,
+): Promise<number> {
+  const balanceCents = await readAccountBalance(reader, accountId, date);
+  return balanceCents - (await sumUnpostedCents(reader, accountId, date));
+}
