@@ -15,3 +15,6 @@ jest.mock('zustand', () => jest.requireActual('./resettableZustand'));
 
 // expo-router installs Reanimated's mock, which lacks useReducedMotion.
 jest.requireActual('react-native-reanimated/mock').useReducedMotion = (): boolean => false;
+
+// Where Node's Buffer exists, @exodus/bytes expects Node's TextDecoder; Expo's reads only UTF-8.
+globalThis.TextDecoder = jest.requireActual('node:util').TextDecoder;
