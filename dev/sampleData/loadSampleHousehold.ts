@@ -6,6 +6,7 @@ import type { Services } from '@/services/services';
 import { saveSampleAccounts } from './accounts';
 import { saveSampleGoals } from './goals';
 import { saveSampleRoadmap } from './roadmap';
+import { saveSampleImports } from './imports';
 import { saveSampleTransactions } from './transactions';
 import { saveSampleHoldings } from './holdings';
 import { analyzeSamplePlans, saveSamplePlans } from './retirementPlans';
@@ -17,6 +18,7 @@ const SAMPLE_STEPS: ((writer: SqlWriter, today: CalendarDate) => Promise<void>)[
   saveSamplePlans,
   saveSampleAccounts,
   saveSampleTransactions,
+  saveSampleImports,
   saveSampleHoldings,
   saveSampleValueHistory,
   saveSampleGoals,

@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { getToday } from '@/hooks/app/useToday';
 import { useHomeCurrency } from '@/hooks/currencies/useHomeCurrency';
-import { formatShortMonthName } from '@/lib/dates/formatDate';
+import { useLastImportDate } from '@/hooks/import/useImportHistory';
+import { formatShortDate, formatShortMonthName } from '@/lib/dates/formatDate';
 import { formatCents } from '@/lib/money/formatMoney';
 import type { AccountHistory } from '@/lib/net-worth/accountHistory';
 import { calculateChange, selectRange } from '@/lib/net-worth/valueChange';
@@ -27,11 +29,16 @@ function renderMonthChange({ account, monthlyValues }: AccountHistory): ReactEle
 export function AccountCell({ history }: { history: AccountHistory }): ReactElement {
   const homeCurrency = useHomeCurrency();
   const { account, valueCents } = history;
+  const importDate = useLastImportDate(account.id);
   return (
     <ListCell
       icon={getAccountIcon(account)}
       title={account.name}
-      subtitle={describeAccount(history)}
+      subtitle={
+        importDate
+          ? `Imported ${formatShortDate(importDate, getToday())}`
+          : describeAccount(history)
+      }
       value={formatCents(valueCents, { currency: account.currency })}
       valueCaption={formatConvertedValue(history, homeCurrency) ?? renderMonthChange(history)}
       onPress={() =>

@@ -5,6 +5,8 @@ import { canHoldInvestments } from '@/lib/holdings/holding';
 import type { AccountHistory } from '@/lib/net-worth/accountHistory';
 
 import { AccountHoldings } from '../holdings/AccountHoldings';
+import { ImportButton } from '../import/history/ImportButton';
+import { ImportHistorySection } from '../import/history/ImportHistorySection';
 import { ActionButton } from '../ui/ActionButton';
 import { Banner } from '../ui/Banner';
 import { Screen } from '../ui/Screen';
@@ -30,6 +32,9 @@ export function AccountDetails({ history }: { history: AccountHistory }): ReactE
         />
       )}
       <AccountValueCard history={history} />
+      {!account.isArchived && account.type !== 'property' && (
+        <ImportButton accountId={account.id} />
+      )}
       {!hasHoldings && (
         <ActionButton
           label="Update value"
@@ -40,6 +45,7 @@ export function AccountDetails({ history }: { history: AccountHistory }): ReactE
       )}
       {(hasHoldings || canHoldInvestments(account)) && <AccountHoldings accountId={account.id} />}
       <AccountTransactions account={account} />
+      <ImportHistorySection accountId={account.id} />
       {!hasHoldings && <ValueUpdateList account={account} />}
       {isUpdatingValue && (
         <UpdateValueSheet accountValue={history} onClose={() => setIsUpdatingValue(false)} />

@@ -1,0 +1,52 @@
+import { captureScreen } from '../captureScreen';
+import { chooseStatements } from '../chooseStatements';
+import { fillField, openApp, pressButton, test } from '../previewTest';
+
+test('first import, several files and history', async ({ page }) => {
+  await openApp(page, '/import');
+  await captureScreen(page, 'import-start');
+
+  await chooseStatements(page, 'overlap-1.ofx', 'overlap-2.ofx');
+  await page.getByRole('button', { name: 'Add its account' }).first().click();
+  await fillField(page, 'Name', 'Everyday checking');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Continue');
+  await captureScreen(page, 'import-overview');
+
+  await pressButton(page, 'Import 1 statement');
+  await captureScreen(page, 'import-preview');
+  await page
+    .getByRole('button', { name: /Duplicate of/ })
+    .first()
+    .click();
+  await captureScreen(page, 'import-duplicate');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Import 7 transactions');
+  await captureScreen(page, 'import-result');
+
+  await page.goto('/money');
+  await pressButton(page, /^Everyday checking/);
+  await captureScreen(page, 'import-history');
+});
+
+test('file problems and accounts', async ({ page }) => {
+  await openApp(page, '/import', ['Load sample household']);
+  await chooseStatements(page, 'multi-account.ofx', 'image-only.pdf', 'password-protected.pdf');
+  await page.getByText('This PDF needs a password').waitFor();
+  await captureScreen(page, 'import-files');
+});
+
+test('mapping, mismatch and holdings', async ({ page }) => {
+  await openApp(page, '/import?accountId=sample-checking', ['Load sample household']);
+  await chooseStatements(page, 'wells-fargo-headerless.csv');
+  await captureScreen(page, 'import-mapping');
+
+  await page.reload();
+  await chooseStatements(page, 'acceptance-missing-row.csv');
+  await captureScreen(page, 'import-mismatch');
+
+  await page.goto('/import?accountId=sample-brokerage');
+  await chooseStatements(page, 'investment-positions.ofx');
+  await pressButton(page, 'Import 6 transactions');
+  await captureScreen(page, 'import-holdings');
+});
