@@ -3,7 +3,7 @@ import { UNCATEGORIZED_ID, type TransactionFilter } from '@/lib/transactions/tra
 
 import type { SqlValue } from '../database/database';
 
-export interface SqlCondition {
+interface SqlCondition {
   sql: string;
   parameters: SqlValue[];
 }

@@ -11,7 +11,7 @@ const ruleFormSchema = merchantRuleSchema
   .pick({ categoryId: true })
   .extend({ patternText: payeeSchema, payee: payeeSchema, tagsText: tagsTextSchema });
 
-export type RuleFormValues = z.infer<typeof ruleFormSchema>;
+type RuleFormValues = z.infer<typeof ruleFormSchema>;
 
 function normalizePattern(patternText: string): string {
   return parsePayee(patternText).words.join(' ');

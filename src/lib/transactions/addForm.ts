@@ -14,7 +14,7 @@ const addFormSchema = commonFieldsSchema.extend({
   receivedCents: positiveCentsSchema.nullable().catch(null),
 });
 
-export type AddFormValues = z.infer<typeof addFormSchema>;
+type AddFormValues = z.infer<typeof addFormSchema>;
 
 type TransferFields = Pick<AddFormValues, 'type' | 'accountId' | 'destinationAccountId'>;
 
