@@ -11,8 +11,15 @@ import { runJobDirectly } from '@dev/fakes/runJobDirectly';
 
 import { runCommand } from './runCommand';
 
+const KNOWN_KEYS = ['id', 'name', ...Object.keys(simulationPlanSchema.shape)];
+
 function readPlan(filePath: string): SimulationPlan {
-  const fields = JSON.parse(new TextDecoder().decode(readFileSync(filePath)));
+  const entries = Object.entries(JSON.parse(new TextDecoder().decode(readFileSync(filePath))));
+  for (const [key] of entries) {
+    if (!KNOWN_KEYS.includes(key)) console.error(`ignoring unknown field ${key}`);
+  }
+  // A null field takes its default.
+  const fields = Object.fromEntries(entries.filter(([, value]) => value !== null));
   return simulationPlanSchema
     .superRefine((plan, context) => addAgeIssues(plan, plan.startYear, context))
     .parse({ seed: randomInt(2 ** 32), startYear: new Date().getFullYear(), ...fields });

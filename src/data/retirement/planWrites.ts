@@ -3,6 +3,7 @@ import type { RetirementPlan } from '@/lib/retirement/plan';
 import type { SavedPlan } from '@/lib/retirement/savedPlan';
 
 import type { SqlWriter } from '../database/database';
+import { findRecord } from '../records/readRecords';
 import {
   deleteRecords,
   deleteRecordsWhere,
@@ -13,8 +14,21 @@ import { plannedYearTable, withdrawalTable } from '../withdrawals/withdrawalTabl
 import { savePlanResult } from './planResults';
 import { planTable } from './planTable';
 
-export function savePlan(writer: SqlWriter, plan: RetirementPlan): Promise<void> {
+function savePlan(writer: SqlWriter, plan: RetirementPlan): Promise<void> {
   return saveRecords(writer, planTable, [plan]);
+}
+
+/** Saves the fields that differ from `openedPlan`, and so keeps edits that synced meanwhile. */
+export async function saveEditedPlan(
+  writer: SqlWriter,
+  openedPlan: Record<string, unknown>,
+  editedPlan: RetirementPlan,
+): Promise<void> {
+  const storedPlan = await findRecord(writer, planTable, editedPlan.id);
+  const changes = Object.entries(editedPlan).filter(
+    ([field, value]) => JSON.stringify(value) !== JSON.stringify(openedPlan[field]),
+  );
+  await savePlan(writer, { ...(storedPlan ?? editedPlan), ...Object.fromEntries(changes) });
 }
 
 export function updatePlan(

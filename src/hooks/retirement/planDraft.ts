@@ -12,6 +12,7 @@ import { addAgeIssues, CURRENT_AGE_MESSAGE } from '@/lib/retirement/planAges';
 import { MEDICARE_AGE, PART_B_ANNUAL_PREMIUM } from '@/lib/tax/medicare';
 
 import type { Draft } from '../forms/useSchemaForm';
+import { convertToFullBenefit, convertToTypedBenefit } from './benefitDraft';
 
 export type PlanDraft = Draft<RetirementPlan>;
 
@@ -26,11 +27,21 @@ export function createPlanDraft(identity: Pick<RetirementPlan, 'id' | 'name' | '
     balances: { taxable: null, traditional: null, roth: null },
     taxableCostBasisPct: null,
     annualSavings: null,
+    annualWages: null,
     stockPct: 60,
     monthlySpend: null,
     ssMonthlyAtFRA: null,
     preMedicareHealthAnnual: null,
     medicareAnnual: PART_B_ANNUAL_PREMIUM,
+  };
+}
+
+/** Returns the values that the editor shows for a stored or a new plan. */
+export function convertToFormValues(plan: PlanDraft, startYear: number): PlanDraft {
+  return {
+    ...convertToTypedBenefit(plan, startYear),
+    spouse: plan.spouse && convertToTypedBenefit(plan.spouse, startYear),
+    taxableCostBasisPct: needsCostBasis(plan) ? plan.taxableCostBasisPct : null,
   };
 }
 
@@ -49,8 +60,8 @@ export function needsPreMedicareCost(
   return firstRetirementYear - Math.max(birthYear, spouseBirthYear) < MEDICARE_AGE;
 }
 
-/** Gives the optional blank fields a value. A blank that would flatter the plan stays an error. */
-export function fillBlankFields(draft: PlanDraft, startYear: number): PlanDraft {
+/** Optional blank fields get a value. A blank that would overstate success stays an error. */
+export function convertFromFormValues(draft: PlanDraft, startYear: number): PlanDraft {
   const fillAccounts = ({
     taxable,
     traditional,
@@ -72,8 +83,11 @@ export function fillBlankFields(draft: PlanDraft, startYear: number): PlanDraft 
     annualSavings: draft.annualSavings ?? 0,
     savingsAllocationPct: fillAccounts(draft.savingsAllocationPct),
     annualWages: draft.annualWages ?? 0,
-    ssMonthlyAtFRA: draft.ssMonthlyAtFRA ?? 0,
-    spouse: spouse && { ...spouse, ssMonthlyAtFRA: spouse.ssMonthlyAtFRA ?? 0 },
+    ssMonthlyAtFRA: convertToFullBenefit(draft, startYear).ssMonthlyAtFRA ?? 0,
+    spouse: spouse && {
+      ...spouse,
+      ssMonthlyAtFRA: convertToFullBenefit(spouse, startYear).ssMonthlyAtFRA ?? 0,
+    },
     survivor,
     preMedicareHealthAnnual: needsPreMedicareCost(draft, startYear)
       ? draft.preMedicareHealthAnnual
@@ -94,5 +108,5 @@ export function createPlanFormSchema(startYear: number): z.ZodType<RetirementPla
   const schema = planSchema
     .extend({ birthYear, spouse: spouseSchema.extend({ birthYear }).nullable() })
     .superRefine((plan, context) => addAgeIssues(plan, startYear, context));
-  return z.preprocess((draft: PlanDraft) => fillBlankFields(draft, startYear), schema);
+  return z.preprocess((draft: PlanDraft) => convertFromFormValues(draft, startYear), schema);
 }

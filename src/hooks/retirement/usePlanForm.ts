@@ -6,7 +6,12 @@ import { convertToSimulationPlan } from '@/lib/retirement/savedPlan';
 
 import { useToday } from '../app/useToday';
 import { useSchemaForm, type SchemaForm } from '../forms/useSchemaForm';
-import { createPlanFormSchema, fillBlankFields, type PlanDraft } from './planDraft';
+import {
+  createPlanFormSchema,
+  convertFromFormValues,
+  convertToFormValues,
+  type PlanDraft,
+} from './planDraft';
 
 export interface PlanForm extends SchemaForm<RetirementPlan> {
   startYear: number;
@@ -21,13 +26,16 @@ export interface PlanForm extends SchemaForm<RetirementPlan> {
 export function usePlanForm(initialDraft: PlanDraft): PlanForm {
   const startYear = getYearOfDate(useToday());
   const schema = useMemo(() => createPlanFormSchema(startYear), [startYear]);
-  const form = useSchemaForm(schema, initialDraft);
+  const form = useSchemaForm(schema, convertToFormValues(initialDraft, startYear));
   const { data: validRecord, error } = schema.safeParse(form.values);
   return {
     ...form,
     startYear,
     validPlan: validRecord ? convertToSimulationPlan(validRecord, startYear) : null,
-    uncheckedPlan: { ...(fillBlankFields(form.values, startYear) as RetirementPlan), startYear },
+    uncheckedPlan: {
+      ...(convertFromFormValues(form.values, startYear) as RetirementPlan),
+      startYear,
+    },
     invalidFieldNames: new Set(error?.issues.map(({ path }) => path[0])),
   };
 }

@@ -1,19 +1,34 @@
 import { range, rollups, sum } from 'd3-array';
 import { z } from 'zod';
 
-import { MAXIMUM_AGE, planInputsSchema, rothConversionSchema, type RothConversion } from './plan';
-
-const ageSchema = planInputsSchema.shape.retireAge;
+import { createRangeSchema } from '../records/fieldSchemas';
+import { planInputsSchema, rothConversionSchema, type RothConversion } from './plan';
 
 /** Equal conversions in consecutive years, as the editor shows them. */
-export const conversionRangeSchema = z
-  .object({ startAge: ageSchema, endAge: ageSchema, amount: rothConversionSchema.shape.amount })
-  .refine(({ startAge, endAge }) => endAge >= startAge, {
-    path: ['endAge'],
-    error: `Enter an age from the first age to ${MAXIMUM_AGE}.`,
-  });
+export interface ConversionRange {
+  startAge: number;
+  endAge: number;
+  amount: number;
+}
 
-export type ConversionRange = z.infer<typeof conversionRangeSchema>;
+/** A range must end within the plan. It can start earlier, as it does once the years pass. */
+export function createConversionRangeSchema(
+  currentAge: number,
+  planEndAge: number,
+): z.ZodType<ConversionRange> {
+  const startAge = planInputsSchema.shape.retireAge;
+  const endAge = createRangeSchema(
+    currentAge,
+    planEndAge,
+    `Enter an age from ${currentAge} to ${planEndAge}.`,
+  ).pipe(startAge);
+  return z
+    .object({ startAge, endAge, amount: rothConversionSchema.shape.amount })
+    .refine((ages) => ages.endAge >= ages.startAge, {
+      path: ['endAge'],
+      error: `Enter an age from the first age to ${planEndAge}.`,
+    });
+}
 
 export function groupConversions(
   conversions: RothConversion[],

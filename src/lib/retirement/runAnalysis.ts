@@ -91,7 +91,8 @@ export async function runAnalysis(
 
   async function compareConversions(): Promise<RothComparison | null> {
     const hasConversions = plan.rothConversions.some(
-      ({ year, amount }) => year >= plan.startYear && amount > 0,
+      ({ year, amount }) =>
+        year >= plan.startYear && year <= plan.birthYear + plan.endAge && amount > 0,
     );
     return hasConversions ? runSolver({ name: 'rothComparison', plan, input: outcomes }) : null;
   }

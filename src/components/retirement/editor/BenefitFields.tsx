@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
 
 import type { FieldBinding } from '@/hooks/forms/useSchemaForm';
+import {
+  convertToFullBenefit,
+  convertToTypedBenefit,
+  hasClaimedBenefit,
+} from '@/hooks/retirement/benefitDraft';
 import { formatDollars } from '@/lib/money/formatMoney';
 import { CLAIM_AGES } from '@/lib/retirement/plan';
 import { calculateBenefitFactor } from '@/lib/tax/socialSecurity';
@@ -17,7 +22,7 @@ interface BenefitFieldsProps {
   birthYear: NumericDraft;
   startYear: number;
   claimAge: FieldBinding<NumericDraft>;
-  monthlyAtFra: FieldBinding<NumericDraft>;
+  monthlyAmount: FieldBinding<NumericDraft>;
 }
 
 /** One person's Social Security. Someone who has claimed enters the amount that they receive. */
@@ -26,28 +31,20 @@ export function BenefitFields({
   birthYear,
   startYear,
   claimAge,
-  monthlyAtFra,
+  monthlyAmount,
 }: BenefitFieldsProps): ReactElement {
-  const knownBirthYear = typeof birthYear === 'number' && birthYear > 0 ? birthYear : startYear;
   const age = Number(claimAge.value);
-  const hasClaimedBy = (candidateAge: number): boolean =>
-    startYear - knownBirthYear >= candidateAge;
-  const getShownFactor = (candidateAge: number): number =>
-    hasClaimedBy(candidateAge) ? calculateBenefitFactor(knownBirthYear, candidateAge) : 1;
-  const { value } = monthlyAtFra;
-  const shownAmount =
-    typeof value === 'number' ? Number((value * getShownFactor(age)).toFixed(2)) : value;
+  const { value } = monthlyAmount;
+  const earner = { birthYear, ssClaimAge: age, ssMonthlyAtFRA: value };
+  const hasClaimed = hasClaimedBenefit(earner, startYear);
+  const knownBirthYear = Number(birthYear) > 0 ? Number(birthYear) : startYear;
 
-  function storeShownAmount(amount: NumericDraft, candidateAge: number): void {
-    monthlyAtFra.onChange(
-      typeof amount === 'number' ? amount / getShownFactor(candidateAge) : amount,
-    );
-  }
-
-  function changeClaimAge(newAge: number): void {
-    claimAge.onChange(newAge);
-    // Correcting a past claiming age does not change the amount received.
-    if (hasClaimedBy(age) && hasClaimedBy(newAge)) storeShownAmount(shownAmount, newAge);
+  function changeClaimAge(ssClaimAge: number): void {
+    claimAge.onChange(ssClaimAge);
+    // The typed amount changes only when its meaning does.
+    if (hasClaimedBenefit({ ...earner, ssClaimAge }, startYear) === hasClaimed) return;
+    const changedEarner = { ...convertToFullBenefit(earner, startYear), ssClaimAge };
+    monthlyAmount.onChange(convertToTypedBenefit(changedEarner, startYear).ssMonthlyAtFRA);
   }
 
   const estimateHint =
@@ -66,21 +63,13 @@ export function BenefitFields({
         onChange={changeClaimAge}
       />
       <DollarInput
-        {...monthlyAtFra}
+        {...monthlyAmount}
         label={
-          hasClaimedBy(age)
-            ? `${possessive} benefit now`
-            : `${possessive} benefit at full retirement age`
+          hasClaimed ? `${possessive} benefit now` : `${possessive} benefit at full retirement age`
         }
-        hint={
-          hasClaimedBy(age)
-            ? 'The amount received, before Medicare and tax come out.'
-            : estimateHint
-        }
+        hint={hasClaimed ? 'The amount received, before Medicare and tax come out.' : estimateHint}
         placeholder="0"
         suffix="/mo"
-        value={shownAmount}
-        onChange={(amount) => storeShownAmount(amount, age)}
       />
     </Column>
   );

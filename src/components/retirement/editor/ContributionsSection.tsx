@@ -29,6 +29,13 @@ function ContributionFields({ form }: SectionFieldsProps): ReactElement {
           {...form.bindField('savingsAllocationPct.taxable')}
         />
       </GridRow>
+      <DollarInput
+        label="Taxable pay while working"
+        placeholder="0"
+        suffix="/yr"
+        hint="Benefits, pensions and conversions before you retire are taxed on top of this pay. Any income left over is saved."
+        {...form.bindField('annualWages')}
+      />
     </>
   );
 }
@@ -37,7 +44,7 @@ export const CONTRIBUTIONS_SECTION: PlanSection = {
   title: 'Contributions',
   icon: 'add-circle-outline',
   help: 'What you add each year until you retire, including any employer match.',
-  fieldNames: ['annualSavings', 'savingsAllocationPct'],
+  fieldNames: ['annualSavings', 'savingsAllocationPct', 'annualWages'],
   isEssential: true,
   formatSummary: ({ annualSavings }) =>
     annualSavings > 0 ? `${formatDollars(annualSavings)} a year` : '',

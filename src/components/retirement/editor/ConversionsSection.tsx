@@ -4,11 +4,13 @@ import type { ReactElement } from 'react';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { formatDollars } from '@/lib/money/formatMoney';
 import {
-  conversionRangeSchema,
+  createConversionRangeSchema,
   expandConversionRanges,
   groupConversions,
   type ConversionRange,
 } from '@/lib/retirement/conversionRanges';
+import type { SimulationPlan } from '@/lib/retirement/plan';
+import { getCurrentAge } from '@/lib/retirement/planFigures';
 import { formatAgeRange } from '@/lib/retirement/planText';
 
 import { Banner } from '../../ui/Banner';
@@ -20,9 +22,13 @@ import { AcaNotice } from '../AcaNotice';
 import type { PlanSection, SectionFieldsProps } from './planSection';
 import { RowListEditor, type RowSheetProps } from './RowListEditor';
 
-function ConversionSheet({ item, ...sheetProps }: RowSheetProps<ConversionRange>): ReactElement {
+function ConversionSheet({
+  item,
+  plan,
+  ...sheetProps
+}: RowSheetProps<ConversionRange> & { plan: SimulationPlan }): ReactElement {
   const form = useSchemaForm(
-    conversionRangeSchema,
+    createConversionRangeSchema(getCurrentAge(plan), plan.endAge),
     item ?? { amount: null, startAge: null, endAge: null },
   );
   return (
@@ -37,8 +43,8 @@ function ConversionSheet({ item, ...sheetProps }: RowSheetProps<ConversionRange>
 }
 
 function ConversionFields({ form }: SectionFieldsProps): ReactElement {
-  if (form.invalidFieldNames.has('birthYear'))
-    return <Banner tone="info" message="Enter your age first." />;
+  if (form.invalidFieldNames.has('birthYear') || form.invalidFieldNames.has('endAge'))
+    return <Banner tone="info" message="Fill in Ages first." />;
   const { rothConversions, birthYear } = form.uncheckedPlan;
   return (
     <>
@@ -50,7 +56,7 @@ function ConversionFields({ form }: SectionFieldsProps): ReactElement {
           title: `${formatDollars(conversions.amount)} a year`,
           subtitle: `Converted ${formatAgeRange(conversions)}`,
         })}
-        renderSheet={(sheetProps) => <ConversionSheet {...sheetProps} />}
+        renderSheet={(sheetProps) => <ConversionSheet {...sheetProps} plan={form.uncheckedPlan} />}
         onChange={(ranges) =>
           form.setValue('rothConversions', expandConversionRanges(ranges, birthYear))
         }

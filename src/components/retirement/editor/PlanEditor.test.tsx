@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { accountTable } from '@/data/accounts/accountTable';
 import { planTable } from '@/data/retirement/planTable';
+import { updatePlan } from '@/data/retirement/planWrites';
 import { transactionTable } from '@/data/transactions/transactionTable';
 import { buildAccount, buildTransaction } from '@test/support/ledgerFixtures';
 import { renderWithPlans, smallSampleWorker } from '@test/support/planScreens';
@@ -92,6 +93,33 @@ test('stores a range of conversions as one row per year', async () => {
   ]);
 });
 
+test('keeps a received benefit when the age is corrected', async () => {
+  await startNewPlan({ 'Your age': '76', 'Your benefit now': '2000' });
+  await fillField('Your age', '67');
+
+  expect(screen.getByLabelText('Your benefit now')).toHaveDisplayValue('2,000');
+});
+
+test('keeps a field that sync changed while the editor was open', async () => {
+  const services = await renderWithPlans('/plans/plan-1/edit');
+  await act(() =>
+    services.database.runTransaction((writer) => updatePlan(writer, 'plan-1', { stockPct: 90 })),
+  );
+  await pressControl(/^Spending, /);
+  await fillField('Monthly spending', '3000');
+
+  expect(await runAndReadPlan(services)).toMatchObject({ stockPct: 90, monthlySpend: 3_000 });
+});
+
+test('rejects conversions after the end of the plan', async () => {
+  await renderWithPlans('/plans/plan-1/edit');
+  await pressControl(/^Roth conversions, /);
+  await pressControl('Add conversions');
+  await fillField('Through age', '102');
+
+  expect(screen.getByText('Enter an age from 65 to 94.')).toBeOnTheScreen();
+});
+
 test('removes a pension', async () => {
   const services = await renderWithPlans('/plans/plan-1/edit', [
     { pensions: [{ start: 65, monthly: 900, cola: false }] },
@@ -143,6 +171,7 @@ test('takes spending and balances from the ledger', async () => {
   await flushUpdates();
   await pressControl(/^Use my numbers/);
   await pressControl('Use these numbers');
+  await fillField('Cost basis of taxable savings', '100');
 
   expect(await runAndReadPlan(services)).toMatchObject({
     monthlySpend: 3_200,

@@ -2,10 +2,12 @@ import { router } from 'expo-router';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { savePlan } from '@/data/retirement/planWrites';
+import { saveEditedPlan } from '@/data/retirement/planWrites';
 import { useGuardedWrite } from '@/hooks/database/useGuardedWrite';
 import type { PlanDraft } from '@/hooks/retirement/planDraft';
 import { usePlanForm, type PlanForm } from '@/hooks/retirement/usePlanForm';
+import type { RetirementPlan } from '@/lib/retirement/plan';
+import { discardAnalysis } from '@/stores/analysisRunStore';
 
 import { CellGroup } from '../../ui/CellGroup';
 import { Screen, type ScreenScrollRef } from '../../ui/Screen';
@@ -27,8 +29,9 @@ export function PlanEditor({
   initialDraft: PlanDraft;
   isNew?: boolean;
 }): ReactElement {
-  const form = usePlanForm(initialDraft);
-  const saveRecord = useGuardedWrite(savePlan);
+  const [openedPlan] = useState(initialDraft);
+  const form = usePlanForm(openedPlan);
+  const saveRecord = useGuardedWrite(saveEditedPlan);
   const scrollRef = useRef<ScreenScrollRef>(null);
   const groupOffsetsRef = useRef<number[]>([]);
   const [openSections, setOpenSections] = useState(
@@ -63,11 +66,11 @@ export function PlanEditor({
     scrollRef.current?.scrollTo({ y: groupOffsetsRef.current[groupIndex] });
   }
 
-  function runPlan(): void {
-    void form.submitForm(
-      async (record) => setIsSaved((await saveRecord(record)).isSaved),
-      revealErrors,
-    );
+  async function savePlan(record: RetirementPlan): Promise<void> {
+    if (!(await saveRecord(openedPlan, record)).isSaved) return;
+    // Results starts no run while it has a cancelled one for the same inputs.
+    discardAnalysis();
+    setIsSaved(true);
   }
 
   return (
@@ -78,7 +81,9 @@ export function PlanEditor({
           subtitle={isNew ? 'All amounts in today’s dollars' : initialDraft.name}
         />
       }
-      footer={<EditorFooter form={form} onRun={runPlan} />}
+      footer={
+        <EditorFooter form={form} onRun={() => void form.submitForm(savePlan, revealErrors)} />
+      }
       scrollRef={scrollRef}
     >
       <LedgerProposal form={form} />

@@ -15,7 +15,7 @@ function SocialSecurityFields({ form }: SectionFieldsProps): ReactElement {
         birthYear={birthYear}
         startYear={form.startYear}
         claimAge={form.bindField('ssClaimAge')}
-        monthlyAtFra={form.bindField('ssMonthlyAtFRA')}
+        monthlyAmount={form.bindField('ssMonthlyAtFRA')}
       />
       {filingStatus === 'marriedJoint' && spouse && (
         <BenefitFields
@@ -23,7 +23,7 @@ function SocialSecurityFields({ form }: SectionFieldsProps): ReactElement {
           birthYear={spouse.birthYear}
           startYear={form.startYear}
           claimAge={form.bindField('spouse.ssClaimAge')}
-          monthlyAtFra={form.bindField('spouse.ssMonthlyAtFRA')}
+          monthlyAmount={form.bindField('spouse.ssMonthlyAtFRA')}
         />
       )}
     </>

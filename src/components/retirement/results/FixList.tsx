@@ -10,7 +10,7 @@ import { ListSection } from '../../ui/ListSection';
 import { StrongText } from '../../ui/StrongText';
 import { useIsNarrowScreen } from '../../ui/useIsNarrowScreen';
 import type { PlanScreenProps } from '../PlanRoute';
-import { describeFix } from './describeFix';
+import { describeFix, needsWagesForFix } from './describeFix';
 
 export function FixList({
   savedPlan: { record, plan },
@@ -39,6 +39,8 @@ export function FixList({
               <>
                 {detail} ·{' '}
                 <StrongText color="positive">{formatSuccessRate(successRate)} success</StrongText>
+                {needsWagesForFix(plan, fix) &&
+                  '. Add your pay under Contributions first: it raises the tax in those years.'}
               </>
             }
             trailing={

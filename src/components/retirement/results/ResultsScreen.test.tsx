@@ -46,6 +46,15 @@ test('runs again on Retry after a worker error', async () => {
   expect(screen.getByText(/of every 100 scenarios/)).toBeOnTheScreen();
 });
 
+test('runs an unchanged plan from the editor after Cancel', async () => {
+  await renderResults(jest.fn(smallSampleWorker.runJob).mockImplementationOnce(runJobForever));
+  await pressControl('Cancel');
+  await pressControl('Edit plan');
+  await pressControl('Run plan');
+
+  expect(screen.getByText(/of every 100 scenarios/)).toBeOnTheScreen();
+});
+
 test('restores the plan on Undo', async () => {
   const { database } = await renderResults();
   await pressControl(/^Apply: Spend/);

@@ -2,7 +2,7 @@ import { formatDollars } from '@/lib/money/formatMoney';
 import { formatCount } from '@/lib/money/formatNumber';
 import type { Fix } from '@/lib/retirement/analysis/fixes';
 import type { SimulationPlan } from '@/lib/retirement/plan';
-import { getCurrentAge } from '@/lib/retirement/planFigures';
+import { getCurrentAge, hasTaxWhileWorking } from '@/lib/retirement/planFigures';
 import { formatMonthlyAmount } from '@/lib/retirement/planText';
 
 import type { IconName } from '../../ui/Icon';
@@ -62,4 +62,14 @@ export function describeFix(plan: SimulationPlan, { field, value }: Fix): FixDes
         title: `Add ${formatDollars(value - plan.balances.taxable)} to savings`,
         detail: `${formatDollars(value)} taxable`,
       };
+}
+
+/** Tells whether `fix` adds working years whose tax is too low because the plan has no pay. */
+export function needsWagesForFix(plan: SimulationPlan, { field, value }: Fix): boolean {
+  return (
+    field === 'retireAge' &&
+    value !== null &&
+    plan.annualWages === 0 &&
+    hasTaxWhileWorking({ ...plan, retireAge: value })
+  );
 }
