@@ -1,8 +1,7 @@
-import { useEffect, useState } from 'react';
-
 import type { SimulationPlan } from '@/lib/retirement/plan';
 import { getInputKey } from '@/lib/retirement/savedPlan';
 
+import { useDebouncedValue } from '../app/useDebouncedValue';
 import { useJobResults } from './useJobResults';
 
 const DEBOUNCE_DELAY_MS = 300;
@@ -13,12 +12,7 @@ export function useDebouncedSuccessRate(
   pathCount: number,
 ): number | undefined {
   const inputKey = plan && getInputKey(plan);
-  const [debouncedKey, setDebouncedKey] = useState(inputKey);
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedKey(inputKey), DEBOUNCE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [inputKey]);
-
+  const debouncedKey = useDebouncedValue(inputKey, DEBOUNCE_DELAY_MS);
   return useJobResults(
     'successRate',
     plan && inputKey === debouncedKey ? [{ plan, pathCount }] : [],
