@@ -4,6 +4,7 @@ import type { CalendarDate } from '@/lib/dates/calendarDate';
 import type { Services } from '@/services/services';
 
 import { saveSampleAccounts } from './accounts';
+import { saveSampleBudgets } from './budgets';
 import { saveSampleGoals } from './goals';
 import { saveSampleRoadmap } from './roadmap';
 import { saveSampleImports } from './imports';
@@ -11,6 +12,7 @@ import { saveSampleTransactions } from './transactions';
 import { saveSampleHoldings } from './holdings';
 import { analyzeSamplePlans, saveSamplePlans } from './retirementPlans';
 import { saveSampleValueHistory } from './valueHistory';
+import { saveSampleYearlyBills } from './yearlyBills';
 
 /** Each step saves records with fixed ids, so loading twice adds no duplicates. */
 const SAMPLE_STEPS: ((writer: SqlWriter, today: CalendarDate) => Promise<void>)[] = [
@@ -23,6 +25,8 @@ const SAMPLE_STEPS: ((writer: SqlWriter, today: CalendarDate) => Promise<void>)[
   saveSampleValueHistory,
   saveSampleGoals,
   saveSampleRoadmap,
+  saveSampleBudgets,
+  saveSampleYearlyBills,
 ];
 
 export async function loadSampleHousehold(services: Services): Promise<void> {

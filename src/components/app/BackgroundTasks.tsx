@@ -1,3 +1,4 @@
+import { useBudgetCarryOver } from '@/hooks/budgets/useBudgetCarryOver';
 import { useAchievementCoordinator } from '@/hooks/goals/useAchievementCoordinator';
 import { useQuoteRefresher } from '@/hooks/holdings/useQuoteRefresher';
 import { useSnapshotRecorder } from '@/hooks/net-worth/useSnapshotRecorder';
@@ -11,5 +12,6 @@ export function BackgroundTasks(): null {
   useQuoteRefresher();
   useSnapshotRecorder();
   useAchievementCoordinator();
+  useBudgetCarryOver();
   return null;
 }

@@ -1,3 +1,4 @@
+import { CREATE_BUDGETS } from './createBudgets';
 import { CREATE_CHANGE_TRACKING } from './createChangeTracking';
 import { CREATE_ACCOUNTS } from './createAccounts';
 import { CREATE_GOALS } from './createGoals';
@@ -22,4 +23,5 @@ export const MIGRATIONS: readonly string[] = [
   CREATE_HELD_RECORDS,
   CREATE_IMPORT_BATCHES,
   CREATE_GOALS,
+  CREATE_BUDGETS,
 ];

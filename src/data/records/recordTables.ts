@@ -1,5 +1,6 @@
 import { accountTable } from '../accounts/accountTable';
 import { balanceCheckpointTable } from '../accounts/balanceCheckpointTable';
+import { budgetTable } from '../budgets/budgetTable';
 import { categoryTable } from '../categories/categoryTable';
 import { exchangeRateTable } from '../currencies/exchangeRateTable';
 import { goalTable } from '../goals/goalTable';
@@ -11,6 +12,7 @@ import { planTable } from '../retirement/planTable';
 import { roadmapColumnTable } from '../roadmap/roadmapColumnTable';
 import { transactionTable } from '../transactions/transactionTable';
 import { plannedYearTable, withdrawalTable } from '../withdrawals/withdrawalTables';
+import { yearlyBillTable } from '../yearly-bills/yearlyBillTable';
 import type { RecordTable } from './recordTable';
 
 /** Every table that syncs and that the export archive contains. */
@@ -31,4 +33,6 @@ export const RECORD_TABLES: readonly RecordTable[] = [
   merchantRuleTable,
   goalTable,
   roadmapColumnTable,
+  budgetTable,
+  yearlyBillTable,
 ];

@@ -2,7 +2,7 @@ import { index } from 'd3-array';
 
 import { convertToHomeCents } from '@/lib/currencies/exchangeRate';
 import type { CalendarMonth } from '@/lib/dates/calendarDate';
-import { UNCATEGORIZED, type CashFlow } from '@/lib/spending/cashFlow';
+import { UNCATEGORIZED, type CashFlow, type CashFlowKind } from '@/lib/spending/cashFlow';
 import type { MonthRange } from '@/lib/spending/monthRange';
 import { buildMonthFilter } from '@/lib/transactions/transactionFilter';
 
@@ -20,7 +20,7 @@ interface CashFlowOptions {
 
 interface TotalRow {
   month: CalendarMonth;
-  kind: 'income' | 'spending';
+  kind: CashFlowKind;
   categoryId: string | null;
   detail: string;
   currency: string;

@@ -1,4 +1,5 @@
 import { getMonthOfDate, type CalendarDate, type CalendarMonth } from '@/lib/dates/calendarDate';
+import { isCashFlowEmpty } from '@/lib/spending/cashFlow';
 import {
   calculateMonthlyAverages,
   type CashFlowHistory,
@@ -12,12 +13,18 @@ import { readCashFlow } from './readCashFlow';
 
 const HISTORY_MONTH_COUNT = 12;
 
+// Within one account the index is in date order, so each subquery stops at its first row.
+const FIRST_DATE_SQL = `
+  SELECT min((
+    SELECT date FROM (${TRANSACTION_LINES_SQL})
+    WHERE accountId = ledgerAccount.id AND NOT isTransfer ORDER BY date LIMIT 1
+  )) AS date
+  FROM accounts AS ledgerAccount`;
+
 /** Reads the month of the earliest income or spending, or `null` when there is none. */
 export async function readFirstLedgerMonth(reader: SqlReader): Promise<CalendarMonth | null> {
-  const rows = await reader.queryRows<{ date: CalendarDate }>(
-    `SELECT date FROM (${TRANSACTION_LINES_SQL}) WHERE NOT isTransfer ORDER BY date LIMIT 1`,
-  );
-  return rows.length > 0 ? getMonthOfDate(rows[0].date) : null;
+  const [{ date }] = await reader.queryRows<{ date: CalendarDate | null }>(FIRST_DATE_SQL);
+  return date === null ? null : getMonthOfDate(date);
 }
 
 /** Reads the last 12 full months, or `null` when they have no income or spending. */
@@ -31,7 +38,7 @@ export async function readCashFlowHistory(
   const range = getRecentFullMonths(today, firstLedgerMonth, HISTORY_MONTH_COUNT);
   if (range === null) return null;
   const cashFlow = await readCashFlow(reader, range, homeCurrency);
-  return cashFlow.income.length + cashFlow.spending.length > 0 ? { ...cashFlow, range } : null;
+  return isCashFlowEmpty(cashFlow) ? null : { ...cashFlow, range };
 }
 
 /** Reads the average month of `readCashFlowHistory`, or `null` without a full month of data. */

@@ -35,6 +35,15 @@ export interface CashFlow {
   unconvertedCurrencies: string[];
 }
 
+export type CashFlowKind = 'income' | 'spending';
+
+export interface CashFlowSummary {
+  incomeCents: number;
+  spendingCents: number;
+  /** Negative when spending exceeds income. */
+  savedCents: number;
+}
+
 export function sumCents(totals: Iterable<{ amountCents: number }>): number {
   return sum(totals, ({ amountCents }) => amountCents);
 }
@@ -50,4 +59,28 @@ export function sumByCategory(totals: readonly CategoryTotal[]): CategoryTotal[]
 
 export function sumGroupCents(totals: readonly CategoryTotal[], group: ReportGroup): number {
   return sumCents(totals.filter(({ category }) => category.group === group));
+}
+
+export function sumMonthCents(totals: readonly MonthlyTotal[], month: CalendarMonth): number {
+  return sumCents(totals.filter((total) => total.month === month));
+}
+
+export function filterByCategory<Total extends CategoryTotal>(
+  totals: readonly Total[],
+  categoryId: string,
+): Total[] {
+  return totals.filter(({ category }) => category.id === categoryId);
+}
+
+export function summarizeCashFlow({
+  income,
+  spending,
+}: Pick<CashFlow, CashFlowKind>): CashFlowSummary {
+  const incomeCents = sumCents(income);
+  const spendingCents = sumCents(spending);
+  return { incomeCents, spendingCents, savedCents: incomeCents - spendingCents };
+}
+
+export function isCashFlowEmpty({ income, spending }: CashFlow): boolean {
+  return income.length + spending.length === 0;
 }

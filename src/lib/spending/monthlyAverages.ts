@@ -1,5 +1,8 @@
+import { addMonthsToMonth } from '../dates/calendarDate';
 import { sumCents, sumGroupCents, type CashFlow, type ReportGroup } from './cashFlow';
 import { calculateMonthlyAverage, countRangeMonths, type MonthRange } from './monthRange';
+
+export const RECENT_MONTH_COUNT = 3;
 
 /** The cash flow of the last 12 full months, or of fewer when the ledger is younger. */
 export interface CashFlowHistory extends CashFlow {
@@ -35,4 +38,10 @@ export function calculateMonthlyAverages(history: CashFlowHistory): MonthlyAvera
     },
     unconvertedCurrencies,
   };
+}
+
+/** Returns the last 3 months of `range`, or all of a shorter one. */
+export function getRecentRange(range: MonthRange): MonthRange {
+  const monthCount = Math.min(countRangeMonths(range), RECENT_MONTH_COUNT);
+  return { ...range, firstMonth: addMonthsToMonth(range.lastMonth, 1 - monthCount) };
 }

@@ -1,0 +1,8 @@
+import { yearlyBillSchema, type YearlyBill } from '@/lib/yearly-bills/yearlyBill';
+
+import type { RecordTable } from '../records/recordTable';
+
+export const yearlyBillTable: RecordTable<YearlyBill> = {
+  name: 'yearlyBills',
+  schema: yearlyBillSchema,
+};

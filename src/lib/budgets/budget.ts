@@ -1,0 +1,45 @@
+import { z } from 'zod';
+
+import { isSpendingGroup, type Category } from '../categories/category';
+import { idSchema, positiveCentsSchema } from '../records/fieldSchemas';
+import type { CategoryTotal } from '../spending/cashFlow';
+
+export const budgetLineSchema = z.object({
+  categoryId: z.string().min(1, 'Choose a category.'),
+  /** In the home currency. */
+  monthlyCents: positiveCentsSchema,
+});
+
+export const budgetSchema = z.object({
+  id: idSchema,
+  year: z.number().int(),
+  lines: z.array(budgetLineSchema),
+});
+
+export type BudgetLine = z.infer<typeof budgetLineSchema>;
+export type Budget = z.infer<typeof budgetSchema>;
+
+/** A year's budget has the same id on every device. */
+export function buildBudget(year: number, lines: BudgetLine[]): Budget {
+  return { id: `budget-${year}`, year, lines };
+}
+
+export function convertToBudgetLine({ category, amountCents }: CategoryTotal): BudgetLine {
+  return { categoryId: category.id, monthlyCents: amountCents };
+}
+
+/**
+ * Returns each line's category and monthly limit, in the order of `categories`. A line is left out
+ * when its category was deleted or is no longer spending.
+ */
+export function resolveLimits(
+  lines: readonly BudgetLine[],
+  categories: readonly Category[],
+): CategoryTotal[] {
+  return categories.flatMap((category) => {
+    const line = lines.find(({ categoryId }) => categoryId === category.id);
+    return line && isSpendingGroup(category.group)
+      ? [{ category, amountCents: line.monthlyCents }]
+      : [];
+  });
+}

@@ -1,0 +1,14 @@
+import { buildMonthFilter, type TransactionFilter } from '../transactions/transactionFilter';
+import type { CashFlowKind } from './cashFlow';
+import type { MonthRange } from './monthRange';
+
+export type TotalScope = Pick<TransactionFilter, 'categoryIds' | 'tags' | 'isUntagged' | 'text'>;
+
+/** Returns the filter that selects the transactions behind a total of the cash flow. */
+export function buildTotalFilter(
+  kind: CashFlowKind,
+  { firstMonth, lastMonth }: MonthRange,
+  scope?: TotalScope,
+): TransactionFilter {
+  return { ...buildMonthFilter(firstMonth, lastMonth), ...scope, kind };
+}
