@@ -12,7 +12,7 @@ import type { MonthRange } from '@/lib/spending/monthRange';
 import { readLimits } from '../budgets/budgetQueries';
 import type { SqlReader } from '../database/database';
 import { readCashFlow } from '../spending/readCashFlow';
-import { readCashFlowHistory } from '../spending/readCashFlowHistory';
+import { readHistoryRange } from '../spending/readCashFlowHistory';
 
 export interface CategoryInsight extends CategoryTrend {
   range: MonthRange;
@@ -30,25 +30,24 @@ export async function readCategoryInsight(
   today: CalendarDate,
   homeCurrency: string,
 ): Promise<CategoryInsight | null> {
-  const history = await readCashFlowHistory(reader, today, homeCurrency);
-  const totals = filterByCategory(history?.spending ?? [], categoryId);
-  if (history === null || totals.length === 0) return null;
-
-  const { range } = history;
-  const currentMonth = getMonthOfDate(today);
-  const limits = filterByCategory(await readLimits(reader, currentMonth), categoryId);
-  const { spending: payeeTotals, unconvertedCurrencies } = await readCashFlow(
+  const range = await readHistoryRange(reader, today);
+  if (range === null) return null;
+  const { spending: totals, unconvertedCurrencies } = await readCashFlow(
     reader,
     range,
     homeCurrency,
     { detailColumn: 'payee', categoryIds: [categoryId] },
   );
+  if (totals.length === 0) return null;
+
+  const currentMonth = getMonthOfDate(today);
+  const limits = filterByCategory(await readLimits(reader, currentMonth), categoryId);
   return {
     ...calculateTrend(totals, range),
     category: totals[0].category,
     range,
     totals,
-    merchants: listMerchantTrends(payeeTotals, range),
+    merchants: listMerchantTrends(totals, range),
     budgetCents: limits.at(0)?.amountCents,
     suggestion: listSuggestions(limits, totals, currentMonth).at(0) ?? null,
     unconvertedCurrencies,

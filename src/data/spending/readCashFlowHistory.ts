@@ -5,7 +5,7 @@ import {
   type CashFlowHistory,
   type MonthlyAverages,
 } from '@/lib/spending/monthlyAverages';
-import { getRecentFullMonths } from '@/lib/spending/monthRange';
+import { getRecentFullMonths, type MonthRange } from '@/lib/spending/monthRange';
 
 import type { SqlReader } from '../database/database';
 import { TRANSACTION_LINES_SQL } from '../transactions/transactionLines';
@@ -27,15 +27,23 @@ export async function readFirstLedgerMonth(reader: SqlReader): Promise<CalendarM
   return date === null ? null : getMonthOfDate(date);
 }
 
+/** Returns the last 12 full months, less those before the ledger's first month. */
+export async function readHistoryRange(
+  reader: SqlReader,
+  today: CalendarDate,
+): Promise<MonthRange | null> {
+  const firstLedgerMonth = await readFirstLedgerMonth(reader);
+  if (firstLedgerMonth === null) return null;
+  return getRecentFullMonths(today, firstLedgerMonth, HISTORY_MONTH_COUNT);
+}
+
 /** Reads the last 12 full months, or `null` when they have no income or spending. */
 export async function readCashFlowHistory(
   reader: SqlReader,
   today: CalendarDate,
   homeCurrency: string,
 ): Promise<CashFlowHistory | null> {
-  const firstLedgerMonth = await readFirstLedgerMonth(reader);
-  if (firstLedgerMonth === null) return null;
-  const range = getRecentFullMonths(today, firstLedgerMonth, HISTORY_MONTH_COUNT);
+  const range = await readHistoryRange(reader, today);
   if (range === null) return null;
   const cashFlow = await readCashFlow(reader, range, homeCurrency);
   return isCashFlowEmpty(cashFlow) ? null : { ...cashFlow, range };

@@ -71,6 +71,6 @@ export function buildBillSchedule(
 }
 
 export function formatDueTime(monthsUntilDue: number): string {
-  if (monthsUntilDue === 0) return 'Due this month';
-  return monthsUntilDue === 1 ? 'Due next month' : `Due in ${monthsUntilDue} months`;
+  if (monthsUntilDue === 0) return 'This month';
+  return monthsUntilDue === 1 ? 'Next month' : `In ${monthsUntilDue} months`;
 }

@@ -1,0 +1,1 @@
+export { MoneyFlowScreen as default } from '@/components/money-flow/MoneyFlowScreen';

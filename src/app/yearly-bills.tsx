@@ -1,0 +1,1 @@
+export { YearlyBillsScreen as default } from '@/components/yearly-bills/YearlyBillsScreen';
