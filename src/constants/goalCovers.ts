@@ -74,7 +74,6 @@ export const SCENES: Record<SceneName, Scene> = {
     background: ['#7FD0DE', '#BDE9E4', '#E6F5E2'],
     layers: [
       ['#FFF5D2', buildCircle(284, 54, 24)],
-      ['#FFFFFFC0', buildCloud(70, 58)],
       ['#3F9F96', 'M0 112C40 80 84 84 136 130H0Z'],
       ['#1C86A6', buildRectangle(0, 126, 360, 74)],
       ['#FFFFFF', 'M202 50V134H160ZM208 66 246 134H208Z'],
@@ -87,7 +86,7 @@ export const SCENES: Record<SceneName, Scene> = {
     label: 'House',
     background: ['#79B8EE', '#CFE7F5', '#FDF0D2'],
     layers: [
-      ['#FFFFFFD0', buildCloud(48, 56) + buildCloud(272, 44)],
+      ['#FFFFFFD0', buildCloud(272, 44)],
       ['#8CC58A', 'M0 140Q80 100 190 136T360 122V200H0Z'],
       ['#56A56B', 'M0 168Q180 140 360 166V200H0Z'],
       ['#8E3B34', buildRectangle(204, 60, 13, 32)],

@@ -33,22 +33,23 @@ export function VisionBoardScreen(): ReactElement {
       }
     >
       <QueryView query={query} skeletonHeight={320}>
-        {(items) =>
-          items.length > 0 ? (
+        {(items) => (
+          <>
+            {items.every(({ status }) => status === 'reached') && (
+              <EmptyState
+                illustration={
+                  <Surface isFlush>
+                    <GoalCover goal={{ cover, imageName: null }} size="wide" />
+                  </Surface>
+                }
+                title={items.length > 0 ? 'What’s next?' : 'What are you saving for?'}
+                message="Pick a target and a date, and see what to save each month to get there."
+                action={{ label: 'Set a savings goal', icon: 'add', onPress: addGoal }}
+              />
+            )}
             <GoalBoard items={items} />
-          ) : (
-            <EmptyState
-              illustration={
-                <Surface isFlush>
-                  <GoalCover goal={{ cover, imageName: null }} size="wide" />
-                </Surface>
-              }
-              title="What are you saving for?"
-              message="Pick a target and a date, and see what to save each month to get there."
-              action={{ label: 'Set a savings goal', icon: 'add', onPress: addGoal }}
-            />
-          )
-        }
+          </>
+        )}
       </QueryView>
       {isAddingGoal && <GoalFormSheet goal={{ cover }} onClose={() => setIsAddingGoal(false)} />}
     </Screen>

@@ -8,6 +8,10 @@ import { buildAccount } from '@test/support/ledgerFixtures';
 import { fillField, pressControl, renderApp } from '@test/support/renderApp';
 import { readRecords } from '@test/support/testDatabase';
 
+function saveReachedGoal(writer) {
+  return saveGoalWithAccount(writer, { achievedAt: 1, celebratedAt: 1 });
+}
+
 async function startNewGoal() {
   await renderApp('/vision-board', {
     seedDatabase: (writer) =>
@@ -62,10 +66,13 @@ test('returns to an empty board after the only goal is deleted', async () => {
   expect(screen.getByText('What are you saving for?')).toBeVisible();
 });
 
+test('suggests a new goal once every goal is reached', async () => {
+  await renderApp('/vision-board', { seedDatabase: saveReachedGoal });
+  expect(screen.getByText('What’s next?')).toBeVisible();
+});
+
 test('reopens a reached goal whose balance is below its target', async () => {
-  await renderApp('/goals/goal-1', {
-    seedDatabase: (writer) => saveGoalWithAccount(writer, { achievedAt: 1, celebratedAt: 1 }),
-  });
+  await renderApp('/goals/goal-1', { seedDatabase: saveReachedGoal });
   await pressControl('Goal options');
   await pressControl('Mark as not reached');
   expect(screen.getByLabelText('To go, $100')).toBeVisible();

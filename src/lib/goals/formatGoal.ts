@@ -37,7 +37,7 @@ export function describeNextStep({
   remainingCents,
 }: GoalProgress): string {
   if (neededMonthlyCents === null) return `${formatNeededCents(remainingCents, goal)} to go`;
-  if (neededMonthlyCents === 0) return 'No more saving needed to get there on time';
+  if (neededMonthlyCents === 0) return 'Left to grow, it gets there on time';
   return `Save ${formatNeededCents(neededMonthlyCents, goal)} a month to get there on time`;
 }
 
