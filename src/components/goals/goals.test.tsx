@@ -104,3 +104,13 @@ test.each([
   await pressControl(tileName);
   expect(screen).toHavePathname(expectedPathname);
 });
+
+test.each([
+  ['SAIL', 1],
+  ['$5,000', 1],
+  ['kitchen', 0],
+])('a search for %s finds %i goals', async (searchText, expectedCount) => {
+  await renderApp('/search', { seedDatabase: saveGoalWithAccount });
+  await fillField('Search everything', searchText);
+  expect(screen.queryAllByRole('button', { name: /Sailing summer/ })).toHaveLength(expectedCount);
+});

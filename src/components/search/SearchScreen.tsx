@@ -6,6 +6,7 @@ import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { SearchField } from '../ui/SearchField';
 import { AccountResults } from './AccountResults';
+import { GoalResults } from './GoalResults';
 import { HoldingResults } from './HoldingResults';
 import { SearchSuggestions } from './SearchSuggestions';
 import { TransactionResults } from './TransactionResults';
@@ -30,6 +31,7 @@ export function SearchScreen(): ReactElement {
         <>
           <AccountResults terms={terms} />
           <HoldingResults terms={terms} />
+          <GoalResults terms={terms} />
           <TransactionResults searchText={searchText} />
         </>
       )}

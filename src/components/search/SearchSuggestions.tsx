@@ -34,7 +34,7 @@ export function SearchSuggestions({
       <EmptyState
         icon="search-outline"
         title="Search every account"
-        message="Find a transaction by payee, note, tag or amount, or an account or holding by name."
+        message="Find a transaction by payee, note, tag or amount, or an account, holding or goal by name."
       />
     </>
   );
