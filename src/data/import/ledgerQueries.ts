@@ -1,4 +1,6 @@
 // What an import reads from the ledger.
+import { groups } from 'd3-array';
+
 import { addDaysToDate, type CalendarDate } from '@/lib/dates/calendarDate';
 import { TRANSFER_WINDOW_DAYS } from '@/lib/import/proposeTransfers';
 import { getDateRange } from '@/lib/import/statementCoverage';
@@ -26,27 +28,34 @@ interface NearbySearch {
   sign: 1 | -1;
 }
 
-/** Lists the transactions that have the amount of one of `rows`, and lie near the rows' dates. */
-async function listNearbyTransactions(
+/** Lists the transactions that have the amount of some of `rows`, and lie near those rows' dates. */
+function listNearbyTransactions(
   reader: SqlReader,
   rows: readonly Transaction[],
   { condition, accountId, windowDays, sign }: NearbySearch,
 ): Promise<Transaction[]> {
-  const range = getDateRange(rows.flatMap(listDates));
-  if (!range) return [];
-  const startDate = addDaysToDate(range.startDate, -windowDays);
+  const searches = groups(rows, ({ amountCents }) => amountCents).map(
+    ([amountCents, equalRows]) => ({
+      amountCents: sign * amountCents,
+      ...getDateRange(equalRows.flatMap(listDates)),
+    }),
+  );
   return listRecords(
     reader,
     transactionTable,
-    `WHERE ${condition}
-       AND date BETWEEN ?2 AND ?3 AND (date >= ?4 OR postedDate >= ?4)
-       AND amountCents IN (SELECT value FROM json_each(?5))`,
+    `WHERE rowid IN (
+       SELECT transactions.rowid FROM json_each(?2) AS search
+       CROSS JOIN transactions INDEXED BY transactionsByAmount
+       WHERE amountCents = search.value ->> 'amountCents'
+         AND unixepoch(date) >= unixepoch(search.value ->> 'startDate', ?3)
+         AND unixepoch(date) <= unixepoch(search.value ->> 'endDate', ?4)
+         AND date(max(date, coalesce(postedDate, date)), ?4) >= search.value ->> 'startDate'
+         AND ${condition})`,
     [
       accountId,
-      addDaysToDate(startDate, -MAXIMUM_POSTING_DELAY_DAYS),
-      addDaysToDate(range.endDate, windowDays),
-      startDate,
-      JSON.stringify(rows.map(({ amountCents }) => sign * amountCents)),
+      JSON.stringify(searches),
+      `-${MAXIMUM_POSTING_DELAY_DAYS} days`,
+      `+${windowDays} days`,
     ],
   );
 }
