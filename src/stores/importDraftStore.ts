@@ -13,7 +13,7 @@ export type ImportStep =
   | { name: 'preview'; preview: StatementPreview; isEdited?: boolean }
   | { name: 'result' };
 
-export interface ImportTask {
+interface ImportTask {
   label: string;
   /** The completed share, from 0 to 1. */
   fraction: number;

@@ -10,15 +10,21 @@ import { Divider } from './Divider';
 interface CardSegmentProps {
   isFirst: boolean;
   isLast: boolean;
+  dividerInset?: number;
   children: ReactNode;
 }
 
 /** One cell of a virtualized list. Consecutive segments look like a `CellGroup`. */
-export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): ReactElement {
+export function CardSegment({
+  isFirst,
+  isLast,
+  dividerInset = CELL_DIVIDER_INSET,
+  children,
+}: CardSegmentProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={[styles.segment, isFirst && styles.first, isLast && styles.last]}>
-      {!isFirst && <Divider inset={CELL_DIVIDER_INSET} />}
+      {!isFirst && <Divider inset={dividerInset} />}
       {children}
     </View>
   );

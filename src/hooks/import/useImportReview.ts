@@ -1,9 +1,10 @@
+import { confirmFileMapping } from '@/lib/import/editMapping';
 import type { ImportFile, ParserOverrides } from '@/lib/import/importFile';
 import { parseImportFiles } from '@/lib/import/parseImportFiles';
 import { applyRowForm, type RowFormValues, type RowTarget } from '@/lib/import/rowForm';
 import { copyRowChoices, type StatementPreview } from '@/lib/import/statementPreview';
 import type { ProgressOptions } from '@/lib/statements/progress';
-import { runImportTask, useImportDraftStore, type ImportDraft } from '@/stores/importDraftStore';
+import { runImportTask, type ImportDraft } from '@/stores/importDraftStore';
 import { showSnackbar } from '@/stores/snackbarStore';
 
 import { useServices } from '../app/useServices';
@@ -53,17 +54,13 @@ export function useImportReview(): ImportReviewActions {
     changeOverrides: (fileId, overrides) =>
       void runImportTask('Reading…', createOverrideEdit(fileId, overrides)),
 
-    confirmMapping(mappedFile) {
-      const files = useImportDraftStore
-        .getState()
-        .files.map((file) => (file === mappedFile ? { ...file, isMappingConfirmed: true } : file));
-      // An account column can reveal statements that have no account yet.
-      if (mappedFile.destinations.includes(null)) {
-        useImportDraftStore.setState({ files, step: { name: 'files' } });
-      } else {
-        advanceAfter(async () => ({ files }));
-      }
-    },
+    confirmMapping: (file) =>
+      void runImportTask(CHECKING_LABEL, async (draft, progress) => {
+        const files = await parseImportFiles(confirmFileMapping(draft.files, file), progress);
+        // An account column can reveal statements that have no account yet.
+        if (file.destinations.includes(null)) return { files, step: { name: 'files' } };
+        return { files, step: await loadNextStep(database, { ...draft, files }, progress) };
+      }),
 
     switchToWindowsEncoding: (fileId) =>
       advanceAfter(createOverrideEdit(fileId, { encoding: 'windows-1252' })),

@@ -71,3 +71,14 @@ test('applies a chosen account to the other files of the same bank account', () 
     null,
   ]);
 });
+
+test('moves the later files of a bank account along with a changed one', () => {
+  const pickedFiles = ['a', 'b', 'c'].map((id) => buildFile(id, CHECKING_0099));
+  const files = suggestDestinations(pickedFiles, [FIRST]);
+
+  expect(listAccountIds(assignDestination(files, files[1], 0, SECOND))).toEqual([
+    'first',
+    'second',
+    'second',
+  ]);
+});

@@ -95,7 +95,10 @@ export function hasCertainDestinations(file: ImportFile, requestedAccountId?: st
   });
 }
 
-/** Sets one statement's account, and that of other files' unassigned statements of its origin. */
+/**
+ * Sets one statement's account. Statements of the same origin in other files follow it when they
+ * have no account, or when they come later in the list and had the same one.
+ */
 export function assignDestination(
   files: readonly ImportFile[],
   chosenFile: ImportFile,
@@ -103,13 +106,16 @@ export function assignDestination(
   destination: ImportDestination | null,
 ): ImportFile[] {
   const originKey = getOriginKey(chosenFile, listStatements(chosenFile)[statementIndex]);
-  return files.map((file) => {
-    const statements = listStatements(file);
+  const previousAccountId = chosenFile.destinations[statementIndex]?.account.id;
+  const chosenFileIndex = files.findIndex(({ id }) => id === chosenFile.id);
+  return files.map((file, fileIndex) => {
     const destinations = file.destinations.map((current, index) => {
-      if (file.id === chosenFile.id) return index === statementIndex ? destination : current;
-      const statement = statements.at(index);
-      const hasSameOrigin = statement !== undefined && getOriginKey(file, statement) === originKey;
-      return current ?? (hasSameOrigin ? destination : null);
+      if (fileIndex === chosenFileIndex) return index === statementIndex ? destination : current;
+      const statement = listStatements(file).at(index);
+      if (!statement || getOriginKey(file, statement) !== originKey) return current;
+      if (!current) return destination;
+      const isFollower = fileIndex > chosenFileIndex && current.account.id === previousAccountId;
+      return isFollower ? destination : current;
     });
     return { ...file, destinations };
   });

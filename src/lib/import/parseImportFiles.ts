@@ -2,9 +2,10 @@ import { parseStatementFile, type ParseStatementOptions } from '../statements/pa
 import { assertNotCancelled, type ProgressOptions } from '../statements/progress';
 import { listStatements, type ImportFile } from './importFile';
 
-/** The file's first account selects the sign convention and the remembered mapping. */
-function getParserOptions({ destinations, overrides }: ImportFile): ParseStatementOptions {
-  const destination = destinations.find(Boolean);
+/** The first account selects the sign convention and the remembered mapping, except for OFX. */
+function getParserOptions({ destinations, overrides, result }: ImportFile): ParseStatementOptions {
+  const isOfx = result.status === 'parsed' && result.format === 'ofx';
+  const destination = isOfx ? null : destinations.find(Boolean);
   return {
     accountType: destination?.account.type ?? 'checking',
     csvMapping: destination?.csvMapping,

@@ -5,10 +5,7 @@ import type { ParsedStatement, StatementPeriod } from '../statements/parsedState
 import type { ImportBatch } from './importBatch';
 
 /** The dates and balances between which a statement runs. */
-export type StatementCoverage = Pick<
-  ImportBatch,
-  'period' | 'startBalanceCents' | 'endBalanceCents'
->;
+type StatementCoverage = Pick<ImportBatch, 'period' | 'startBalanceCents' | 'endBalanceCents'>;
 
 export interface DatedBalance {
   date: CalendarDate;

@@ -54,7 +54,7 @@ export function isRowIncluded({ isIncluded, duplicateOf }: PreviewRow): boolean 
   return isIncluded ?? duplicateOf === null;
 }
 
-export function isSkippedDuplicate(row: PreviewRow): boolean {
+function isSkippedDuplicate(row: PreviewRow): boolean {
   return row.duplicateOf !== null && !isRowIncluded(row);
 }
 

@@ -2,6 +2,11 @@ import { captureScreen } from '../captureScreen';
 import { chooseStatements } from '../chooseStatements';
 import { fillField, openApp, pressButton, test } from '../previewTest';
 
+const DAMAGED_CSV = `Date,Description,Amount,Balance
+2020-02-13,INCOMING WIRE FROM THE LARKMOOR COUNTY TITLE AND ESCROW COMPANY,123456789.00,123459289.00
+2020-02-14,QUILLON FUEL,#VALUE!,123459249.00
+2020-02-15,TINWHISTLE COFFEE,-4.50,123459244.50`;
+
 test('first import, several files and history', async ({ page }) => {
   await openApp(page, '/import');
   await captureScreen(page, 'import-start');
@@ -42,8 +47,10 @@ test('mapping, mismatch and holdings', async ({ page }) => {
   await captureScreen(page, 'import-mapping');
 
   await page.reload();
-  await chooseStatements(page, 'acceptance-missing-row.csv');
+  await chooseStatements(page, { name: 'damaged.csv', buffer: Buffer.from(DAMAGED_CSV) });
   await captureScreen(page, 'import-mismatch');
+  await pressButton(page, 'Add the row of line 3');
+  await captureScreen(page, 'import-row-form');
 
   await page.goto('/import?accountId=sample-brokerage');
   await chooseStatements(page, 'investment-positions.ofx');

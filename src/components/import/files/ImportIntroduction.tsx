@@ -11,7 +11,7 @@ export function ImportIntroduction(): ReactElement {
       <EmptyState
         illustration={<StatementIllustration />}
         title="Bring in a statement"
-        message="Save it from your bank’s app or website, then choose it here. You’ll see every row before anything is added."
+        message="Save it from your bank’s app or website, then choose it here. You can check every row before anything is added."
       />
       <CellGroup>
         <ListCell
@@ -22,7 +22,7 @@ export function ImportIntroduction(): ReactElement {
         <ListCell
           icon="documents-outline"
           title="Choose a whole year at once"
-          subtitle="Overlapping dates are fine. Duplicates are flagged."
+          subtitle="Any duplicates are flagged for you."
         />
         <ListCell
           icon="lock-closed-outline"

@@ -11,6 +11,7 @@ import { AccountSelectField } from '../../accounts/AccountSelectField';
 import { ActionButton } from '../../ui/ActionButton';
 import { AppText } from '../../ui/AppText';
 import { Banner } from '../../ui/Banner';
+import { Column } from '../../ui/Column';
 import { Divider } from '../../ui/Divider';
 import { PillButton } from '../../ui/PillButton';
 import { Row } from '../../ui/Row';
@@ -42,20 +43,21 @@ export function StatementAccountField(props: StatementAccountFieldProps): ReactE
   const [isAddingAccount, setIsAddingAccount] = useState(false);
   const hasNoAccounts = useAccounts().data?.length === 0;
   const period = getStatementPeriod(statement);
+  const title = joinDetails(
+    accountType && ACCOUNT_TYPE_LABELS[accountType],
+    accountLabel ?? (isOneOfSeveral && currency),
+  );
   const conflictMessage = account && describeConflict(statement, account);
   const addAction = { icon: 'add', onPress: () => setIsAddingAccount(true) } as const;
 
   return (
     <>
       <Divider />
-      {(accountLabel ?? period) !== null && (
-        <AppText>
-          {joinDetails(
-            accountType && ACCOUNT_TYPE_LABELS[accountType],
-            accountLabel ?? (isOneOfSeveral && currency),
-            period && formatPeriod(period),
-          )}
-        </AppText>
+      {(title !== '' || period) && (
+        <Column>
+          {title !== '' && <AppText variant="label">{title}</AppText>}
+          {period && <AppText variant="caption">{formatPeriod(period)}</AppText>}
+        </Column>
       )}
       {hasNoAccounts ? (
         <ActionButton {...addAction} label="Add its account" />

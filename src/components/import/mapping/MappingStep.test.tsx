@@ -47,3 +47,15 @@ test('reads accented letters after a switch to the Windows encoding', async () =
 
   expect(screen.getByText('Café Lumière')).toBeOnTheScreen();
 });
+
+test('applies one answer to every picked file of the layout', async () => {
+  await chooseFiles(AMBIGUOUS_FILE, {
+    name: 'b.csv',
+    contents: buildCsv('01/03/2027,DELI,-20.00'),
+  });
+
+  await pressControl('Day first', 'radio');
+  await pressControl('Looks right');
+
+  expect(screen.getByText('Mar 1, 2027')).toBeOnTheScreen();
+});

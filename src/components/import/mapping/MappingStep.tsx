@@ -15,6 +15,12 @@ import { FormatFields } from './FormatFields';
 import { MappedRows } from './MappedRows';
 
 const ALL_PARTS = ['columns', 'dateOrder', 'sign', 'decimalSeparator', 'encoding'] as const;
+const MAXIMUM_CELL_LENGTH = 24;
+
+function shortenToOneLine(cell: string): string {
+  const text = cell.length > MAXIMUM_CELL_LENGTH ? `${cell.slice(0, MAXIMUM_CELL_LENGTH)}…` : cell;
+  return text.replace(/\s+/g, '\u00A0');
+}
 
 interface MappingStepProps {
   file: ImportFile;
@@ -70,7 +76,10 @@ export function MappingStep({ file, layout }: MappingStepProps): ReactElement {
       <Surface isFlush>
         <DataTable
           columnTitles={columnTitles}
-          rows={layout.sampleRows.map((cells, index) => ({ key: index, cells }))}
+          rows={layout.sampleRows.map((cells, index) => ({
+            key: index,
+            cells: cells.map(shortenToOneLine),
+          }))}
         />
       </Surface>
       {!showsAllParts && (

@@ -14,6 +14,9 @@ import { Column } from '../../ui/Column';
 import { Row } from '../../ui/Row';
 import { PreviewRowCell } from './PreviewRowCell';
 
+/** The width of a row's checkbox with its padding. */
+const TITLE_INSET = 56;
+
 const ROW_FILTERS: Record<string, (row: PreviewRow) => boolean> = {
   All: () => true,
   New: ({ duplicateOf }) => duplicateOf === null,
@@ -49,7 +52,11 @@ export function PreviewRowList(props: PreviewRowListProps): ReactElement {
       data={rows}
       keyExtractor={({ rowIndex }) => String(rowIndex)}
       renderItem={({ item, index }) => (
-        <CardSegment isFirst={index === 0} isLast={index === rows.length - 1}>
+        <CardSegment
+          isFirst={index === 0}
+          isLast={index === rows.length - 1}
+          dividerInset={TITLE_INSET}
+        >
           <PreviewRowCell
             row={item}
             currency={preview.source.account.currency}
