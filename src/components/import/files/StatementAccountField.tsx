@@ -63,13 +63,7 @@ export function StatementAccountField(props: StatementAccountFieldProps): ReactE
         <ActionButton {...addAction} label="Add its account" />
       ) : (
         <>
-          <AccountSelectField
-            label={
-              isOneOfSeveral ? `Import ${accountLabel ?? currency ?? 'these'} into` : 'Import into'
-            }
-            value={account?.id ?? null}
-            onChange={onChange}
-          />
+          <AccountSelectField label="Import into" value={account?.id ?? null} onChange={onChange} />
           {conflictMessage ? <Banner tone="warning" message={conflictMessage} /> : null}
           <Row wraps>
             <PillButton {...addAction} label="New account" />
