@@ -15,12 +15,14 @@ export async function reserveChangeSequences(writer: SqlWriter, count: number): 
 /** Returns an INSERT of the JSON array `?1`, whose change sequence numbers start at `?2`. */
 function formatInsert(table: RecordTable, updatedAtExpression: string): string {
   const fieldNames = listFieldNames(table);
+  // Materializing each item as JSONB parses it once, instead of once for each field.
   return `
+    WITH item AS MATERIALIZED (SELECT key, jsonb(value) AS value FROM json_each(?1))
     INSERT INTO ${table.name}
       (${fieldNames.map((name) => `"${name}"`).join(', ')}, updatedAt, changeSequence)
     SELECT ${fieldNames.map((name) => `item.value ->> '${name}'`).join(', ')},
       ${updatedAtExpression}, ?2 + item.key
-    FROM json_each(?1) AS item
+    FROM item
     LEFT JOIN tombstones
       ON tombstones.tableName = '${table.name}' AND tombstones.recordId = item.value ->> 'id'`;
 }
