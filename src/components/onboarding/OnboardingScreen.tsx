@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 import { getToday } from '@/hooks/app/useToday';
@@ -14,6 +14,9 @@ import { Column } from '../ui/Column';
 import { LeadingIcon } from '../ui/LeadingIcon';
 import { Row } from '../ui/Row';
 import { TallyIllustration } from './TallyIllustration';
+
+/** On a shorter screen the illustration would push the privacy points out of view. */
+const MINIMUM_ILLUSTRATED_HEIGHT = 740;
 
 const PRIVACY_POINTS = [
   {
@@ -38,6 +41,7 @@ function startTrial(): void {
 }
 
 export function OnboardingScreen(): ReactElement {
+  const { height } = useWindowDimensions();
   return (
     <BrandScreen
       footer={
@@ -54,7 +58,7 @@ export function OnboardingScreen(): ReactElement {
         <AppText variant="title">Longtally</AppText>
       </Row>
       <View style={styles.body}>
-        <TallyIllustration />
+        {height >= MINIMUM_ILLUSTRATED_HEIGHT && <TallyIllustration />}
         <Column gap="xl" style={styles.text}>
           <Column gap="sm">
             <AppText variant="display" role="heading">
@@ -84,5 +88,5 @@ export function OnboardingScreen(): ReactElement {
 const styles = StyleSheet.create({
   wordmark: { paddingHorizontal: SPACING.xl, paddingTop: SPACING.lg },
   body: { flexGrow: 1, justifyContent: 'center' },
-  text: { paddingHorizontal: SPACING.xl, paddingVertical: SPACING.xxl },
+  text: { paddingHorizontal: SPACING.xl, paddingTop: SPACING.xl, paddingBottom: SPACING.md },
 });
