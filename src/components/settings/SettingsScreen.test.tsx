@@ -26,11 +26,14 @@ test('stores the import reminder frequency', async () => {
   expect(useSettingsStore.getState().reminderDays).toBe(14);
 });
 
-test.each(['Sync', 'Currencies', 'Privacy', 'About'])('opens %s', async (title) => {
-  await renderApp('/settings');
-  await pressControl(title);
-  expect(screen.getByRole('heading', { name: title })).toBeVisible();
-});
+test.each(['Sync', 'Currencies', 'Categories', 'Merchant rules', 'Privacy', 'About'])(
+  'opens %s',
+  async (title) => {
+    await renderApp('/settings');
+    await pressControl(title);
+    expect(screen.getByRole('heading', { name: title })).toBeVisible();
+  },
+);
 
 test('drafts a support email with only the app and system versions', async () => {
   await contactSupport({ hasComposer: true });
