@@ -1,6 +1,10 @@
+import { discardAnalysis } from './analysisRunStore';
 import { useCalculatorStore } from './calculatorStore';
+import { resetImportDraft } from './importDraftStore';
 
-/** Resets every store that keeps what the user typed outside the database. */
+/** Resets every store that keeps the user's data outside the database. */
 export function resetDraftStores(): void {
+  discardAnalysis();
+  resetImportDraft();
   useCalculatorStore.setState(useCalculatorStore.getInitialState(), true);
 }

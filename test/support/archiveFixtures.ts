@@ -1,4 +1,3 @@
-import { RECORD_TABLES } from '@/data/records/recordTables';
 import { createArchive } from '@/services/archive/createArchive';
 import { readArchive } from '@/services/archive/readArchive';
 import { restoreArchive } from '@/services/archive/restoreArchive';
@@ -13,22 +12,18 @@ export async function openDeviceStorage(): Promise<DeviceStorage> {
   return { database: await openTestDatabase(), imageStore: createMemoryImageStore() };
 }
 
-export function exportBytes(storage: DeviceStorage, tables = RECORD_TABLES): Promise<Uint8Array> {
-  return createArchive(
-    { ...storage, tables },
-    {
-      exportDate: '2027-03-18',
-      preferences: { homeCurrency: 'CAD', reminderDays: 14, theme: 'dark' },
-    },
-  );
+export function exportBytes(storage: DeviceStorage): Promise<Uint8Array> {
+  return createArchive(storage, {
+    exportDate: '2027-03-18',
+    preferences: { homeCurrency: 'CAD', reminderDays: 14, theme: 'dark' },
+  });
 }
 
 export async function restoreBytes(
   { database, imageStore }: DeviceStorage,
   bytes: Uint8Array,
-  tables = RECORD_TABLES,
 ): Promise<void> {
   const file = { sizeBytes: bytes.length, readBytes: () => Promise.resolve(bytes) };
-  const archive = await readArchive(file, tables);
+  const archive = await readArchive(file);
   await database.runTransaction((writer) => restoreArchive(writer, imageStore, archive));
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { accountTable } from '@/data/accounts/accountTable';
 import { readAllRecords } from '@/data/archive/recordsByTable';
@@ -13,11 +13,21 @@ import { buildAccount } from '@test/support/ledgerFixtures';
 import { pressControl, renderApp } from '@test/support/renderApp';
 import { readRecords } from '@test/support/testDatabase';
 
+/** A price refresh would rewrite this month's holding snapshots during a comparison. */
+const WITHOUT_QUOTES = { quoteSource: null };
+
 async function readEveryTable({ database }: DeviceStorage) {
   const recordsByTable = await database.runQuery((reader) => readAllRecords(reader, RECORD_TABLES));
   return [...recordsByTable.values()].map((records) =>
     Object.fromEntries(records.map((record) => [record.id, record])),
   );
+}
+
+async function runArchiveTask(controlName: string) {
+  await pressControl(controlName);
+  await waitFor(() => expect(screen.queryAllByRole('progressbar').length).toBe(0), {
+    timeout: 30_000,
+  });
 }
 
 async function createEmptyArchive() {
@@ -30,17 +40,20 @@ async function createEmptyArchive() {
 async function pickArchive(contents: string | Uint8Array) {
   const services = await renderApp('/settings', {
     seedDatabase: (writer) => saveRecords(writer, accountTable, [buildAccount()]),
-    services: { filePicker: createFakeFilePicker([{ name: 'export.zip', contents }]) },
+    services: {
+      ...WITHOUT_QUOTES,
+      filePicker: createFakeFilePicker([{ name: 'export.zip', contents }]),
+    },
   });
-  await pressControl('Restore');
+  await runArchiveTask('Restore');
   return services;
 }
 
 test('restores an export of the sample household identically on another phone', async () => {
-  const source = await createTestServices();
+  const source = { ...(await createTestServices()), ...WITHOUT_QUOTES };
   await loadSampleHousehold(source);
   await renderApp('/settings', { services: source });
-  await pressControl('Export');
+  await runArchiveTask('Export');
   const [[{ contents }]] = jest.mocked(source.fileSharer.shareFile).mock.calls;
   screen.unmount();
 
@@ -80,6 +93,6 @@ test('names a foreign file and changes nothing', async () => {
 test('reports an export that cannot be written', async () => {
   const fileSharer = { shareFile: () => Promise.reject(new Error('disk full')) };
   await renderApp('/settings', { services: { fileSharer } });
-  await pressControl('Export');
+  await runArchiveTask('Export');
   expect(screen.getByText(/export didn’t finish/)).toBeVisible();
 });

@@ -26,6 +26,22 @@ export async function readAllRecords(
   return recordsByTable;
 }
 
+/** Building an index once from sorted rows is faster than updating it for each inserted row. */
+async function runWithoutIndexes(
+  writer: SqlWriter,
+  tableName: string,
+  task: () => Promise<void>,
+): Promise<void> {
+  const indexes = await writer.queryRows<{ name: string; sql: string }>(
+    "SELECT name, sql FROM sqlite_schema WHERE tbl_name = ? AND sql GLOB 'CREATE INDEX *'",
+    [tableName],
+  );
+  for (const { name } of indexes) await writer.executeStatement(tableName, `DROP INDEX "${name}"`);
+  // If `task` rejects, the transaction's rollback restores the indexes.
+  await task();
+  for (const { sql } of indexes) await writer.executeStatement(tableName, sql);
+}
+
 /** Replaces each table's records as a user's edit, so that other devices sync to the result. */
 export async function replaceAllRecords(
   writer: SqlWriter,
@@ -35,8 +51,10 @@ export async function replaceAllRecords(
     await deleteRecordsWhere(writer, table, 'id NOT IN (SELECT value FROM json_each(?))', [
       JSON.stringify(records.map(({ id }) => id)),
     ]);
-    for (let startIndex = 0; startIndex < records.length; startIndex += RECORDS_PER_FILE) {
-      await saveRecords(writer, table, records.slice(startIndex, startIndex + RECORDS_PER_FILE));
-    }
+    await runWithoutIndexes(writer, table.name, async () => {
+      for (let startIndex = 0; startIndex < records.length; startIndex += RECORDS_PER_FILE) {
+        await saveRecords(writer, table, records.slice(startIndex, startIndex + RECORDS_PER_FILE));
+      }
+    });
   }
 }

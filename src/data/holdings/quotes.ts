@@ -12,6 +12,10 @@ export async function listQuoteSymbols(reader: SqlReader): Promise<string[]> {
   return [...new Set(rows.flatMap((row) => getQuoteSymbol(row, row.currency) ?? []))];
 }
 
+export function listQuotes(reader: SqlReader): Promise<Quote[]> {
+  return reader.queryRows('SELECT symbol, price, asOf FROM quotes');
+}
+
 /** Stores each quote unless a newer one is stored, and drops those that no holding uses. */
 export async function saveQuotes(writer: SqlWriter, quotes: readonly Quote[]): Promise<void> {
   await writer.executeStatement(

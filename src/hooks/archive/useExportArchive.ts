@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import { RECORD_TABLES } from '@/data/records/recordTables';
 import { createArchive } from '@/services/archive/createArchive';
 import { useSettingsStore } from '@/stores/settingsStore';
 import { showSnackbar } from '@/stores/snackbarStore';
@@ -18,7 +17,7 @@ export function useExportArchive(): { isExporting: boolean; exportArchive: () =>
     setIsExporting(true);
     try {
       const contents = await createArchive(
-        { database, imageStore, tables: RECORD_TABLES },
+        { database, imageStore },
         { exportDate, preferences: { homeCurrency, reminderDays, theme } },
       ).finally(() => setIsExporting(false));
       const fileName = `Longtally-${exportDate}.zip`;

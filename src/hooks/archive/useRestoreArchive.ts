@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import { RECORD_TABLES } from '@/data/records/recordTables';
 import { describeArchiveError } from '@/lib/archive/archiveError';
 import { readArchive, type Archive } from '@/services/archive/readArchive';
 import { restoreArchive } from '@/services/archive/restoreArchive';
@@ -33,7 +32,7 @@ export function useRestoreArchive(): RestoreFlow {
     try {
       const [archive] = await filePicker.pickFiles({ allowsMultiple: false }, (file) => {
         setState({ step: 'validating' });
-        return readArchive(file, RECORD_TABLES);
+        return readArchive(file);
       });
       if (archive) setState({ step: 'confirming', archive });
     } catch (error) {

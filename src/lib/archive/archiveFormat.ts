@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { priceSchema } from '../holdings/holding';
 import { imageNameSchema } from '../images/imageName';
 import { calendarDateSchema, currencySchema } from '../records/fieldSchemas';
 
@@ -31,6 +32,8 @@ export const manifestSchema = archiveHeaderSchema.extend({
   /** By table name. */
   recordCounts: z.record(z.string(), z.int().nonnegative()),
   imageNames: z.array(imageNameSchema),
+  /** The last fetched prices, so that a restore without a network shows the same net worth. */
+  quotes: z.array(z.object({ symbol: z.string(), price: priceSchema, asOf: z.int() })),
 });
 
 export type Manifest = z.infer<typeof manifestSchema>;

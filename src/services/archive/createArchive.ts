@@ -9,7 +9,8 @@ import {
 } from '@/data/archive/recordsByTable';
 import { categoryTable } from '@/data/categories/categoryTable';
 import { holdingTable } from '@/data/holdings/holdingTable';
-import type { RecordTable } from '@/data/records/recordTable';
+import { listQuotes } from '@/data/holdings/quotes';
+import { RECORD_TABLES } from '@/data/records/recordTables';
 import { listReferencedImageNames } from '@/data/records/referencedImages';
 import { transactionTable } from '@/data/transactions/transactionTable';
 import {
@@ -29,10 +30,6 @@ import {
 } from '@/lib/archive/ledgerCsv';
 
 import type { Services } from '../services';
-
-interface ArchiveSource extends Pick<Services, 'database' | 'imageStore'> {
-  tables: readonly RecordTable[];
-}
 
 type TextFile = [path: string, text: string];
 
@@ -61,16 +58,19 @@ function* generateSpreadsheets(
   yield ['holdings.csv', formatHoldingsCsv(ledger)];
 }
 
-/** Packs one consistent snapshot of `tables`, their images and the ledger's CSVs as a ZIP file. */
+/** Packs one consistent snapshot of all records, their images and the ledger's CSVs as a ZIP file. */
 export async function createArchive(
-  { database, imageStore, tables }: ArchiveSource,
+  { database, imageStore }: Pick<Services, 'database' | 'imageStore'>,
   details: Pick<Manifest, 'exportDate' | 'preferences'>,
 ): Promise<Uint8Array> {
-  const { recordsByTable, balances, referencedNames } = await database.runQuery(async (reader) => ({
-    recordsByTable: await readAllRecords(reader, tables),
-    balances: await readAccountBalances(reader, details.exportDate),
-    referencedNames: await listReferencedImageNames(reader, tables),
-  }));
+  const { recordsByTable, balances, referencedNames, quotes } = await database.runQuery(
+    async (reader) => ({
+      recordsByTable: await readAllRecords(reader, RECORD_TABLES),
+      balances: await readAccountBalances(reader, details.exportDate),
+      quotes: await listQuotes(reader),
+      referencedNames: await listReferencedImageNames(reader, RECORD_TABLES),
+    }),
+  );
   const { default: JSZip } = await import('jszip');
   const zip = new JSZip();
 
@@ -95,6 +95,7 @@ export async function createArchive(
       [...recordsByTable].map(([table, records]) => [table.name, records.length]),
     ),
     imageNames,
+    quotes,
   };
   addTextFiles([[MANIFEST_PATH, JSON.stringify(manifest, null, 2)]]);
   addTextFiles(generateRecordFiles(recordsByTable));

@@ -3,7 +3,6 @@ import JSZip from 'jszip';
 import { isDeepStrictEqual } from 'node:util';
 
 import { accountTable } from '@/data/accounts/accountTable';
-import { RECORD_TABLES } from '@/data/records/recordTables';
 import { exportBytes, openDeviceStorage } from '@test/support/archiveFixtures';
 import { buildAccount } from '@test/support/ledgerFixtures';
 import { seedRecords } from '@test/support/testDatabase';
@@ -23,7 +22,7 @@ beforeAll(async () => {
 
 /** Returns the archive's accounts, or the problem for which it was rejected. */
 function readOutcome(bytes: Uint8Array) {
-  return readArchive({ sizeBytes: bytes.length, readBytes: async () => bytes }, RECORD_TABLES).then(
+  return readArchive({ sizeBytes: bytes.length, readBytes: async () => bytes }).then(
     (archive) => archive.recordsByTable.get(accountTable),
     (error) => error.problem,
   );
@@ -105,7 +104,7 @@ test.each([{ version: 2 }, { recordCounts: { futureTable: 1 } }])(
 
 test('rejects a file above 500 MB without reading it', async () => {
   const file = { sizeBytes: 500_000_001, readBytes: () => Promise.reject(new Error('was read')) };
-  await expect(readArchive(file, RECORD_TABLES)).rejects.toMatchObject({ problem: 'tooLarge' });
+  await expect(readArchive(file)).rejects.toMatchObject({ problem: 'tooLarge' });
 });
 
 test('rejects a small file that unpacks to more than 500 MB', async () => {

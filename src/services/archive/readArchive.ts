@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import type { RecordsByTable } from '@/data/archive/recordsByTable';
 import type { IdentifiedRecord, RecordTable } from '@/data/records/recordTable';
+import { RECORD_TABLES } from '@/data/records/recordTables';
 import { ArchiveError } from '@/lib/archive/archiveError';
 import {
   ARCHIVE_VERSION,
@@ -57,13 +58,13 @@ async function readJson(readEntry: EntryReader, path: string): Promise<unknown> 
   return JSON.parse(utf8toString(await readEntry(path)));
 }
 
-function parseManifest(json: unknown, tables: readonly RecordTable[]): Manifest {
+function parseManifest(json: unknown): Manifest {
   const header = archiveHeaderSchema.safeParse(json);
   if (!header.success) throw new ArchiveError('foreign');
   if (header.data.version > ARCHIVE_VERSION) throw new ArchiveError('newerVersion');
 
   const manifest = manifestSchema.parse(json);
-  const tableNames = tables.map(({ name }) => name);
+  const tableNames = RECORD_TABLES.map(({ name }) => name);
   if (Object.keys(manifest.recordCounts).some((name) => !tableNames.includes(name))) {
     throw new ArchiveError('newerVersion');
   }
@@ -89,11 +90,11 @@ async function readTableRecords(
   return records;
 }
 
-async function parseArchive(bytes: Uint8Array, tables: readonly RecordTable[]): Promise<Archive> {
+async function parseArchive(bytes: Uint8Array): Promise<Archive> {
   const readEntry = await openZip(bytes);
-  const manifest = parseManifest(await readJson(readEntry, MANIFEST_PATH), tables);
+  const manifest = parseManifest(await readJson(readEntry, MANIFEST_PATH));
   const recordsByTable: RecordsByTable = new Map();
-  for (const table of tables) {
+  for (const table of RECORD_TABLES) {
     const recordCount = manifest.recordCounts[table.name] ?? 0;
     recordsByTable.set(table, await readTableRecords(readEntry, table, recordCount));
   }
@@ -102,14 +103,11 @@ async function parseArchive(bytes: Uint8Array, tables: readonly RecordTable[]): 
 }
 
 /** Reads and validates all of `file`. Invalid contents reject with an `ArchiveError`. */
-export async function readArchive(
-  file: Omit<PickedFile, 'name'>,
-  tables: readonly RecordTable[],
-): Promise<Archive> {
+export async function readArchive(file: Omit<PickedFile, 'name'>): Promise<Archive> {
   checkSize(file.sizeBytes);
   const bytes = await file.readBytes();
   try {
-    return await parseArchive(bytes, tables);
+    return await parseArchive(bytes);
   } catch (error) {
     throw error instanceof ArchiveError ? error : new ArchiveError('damaged', { cause: error });
   }

@@ -2,9 +2,11 @@ import { range } from 'd3-array';
 import fc from 'fast-check';
 
 import { accountTable } from '@/data/accounts/accountTable';
+import { goalTable } from '@/data/goals/goalTable';
 import { transactionTable } from '@/data/transactions/transactionTable';
 import type { Transaction } from '@/lib/transactions/transaction';
 import { exportBytes, openDeviceStorage, restoreBytes } from '@test/support/archiveFixtures';
+import { buildGoal } from '@test/support/goalFixtures';
 import { buildAccount, buildTransaction } from '@test/support/ledgerFixtures';
 import { readRecords, seedRecords } from '@test/support/testDatabase';
 
@@ -38,18 +40,17 @@ test('restores arbitrary text identically', async () => {
   expect(await roundTripTransactions(transactions)).toEqual(transactions);
 });
 
-test('restores the images that records reference, and no others', async () => {
-  const tables = [{ ...transactionTable, imageFields: ['fitId'] }];
+test('restores the images that goals reference, and no others', async () => {
   const source = await openDeviceStorage();
   const imageName = await source.imageStore.saveImage(Uint8Array.of(1, 2, 3));
   await source.imageStore.saveImage(Uint8Array.of(4));
-  await seedRecords(source.database, transactionTable, [
-    buildTransaction({ fitId: imageName }),
-    buildTransaction({ id: 'image-not-downloaded', fitId: 'f'.repeat(64) }),
+  await seedRecords(source.database, goalTable, [
+    buildGoal({ imageName }),
+    buildGoal({ id: 'image-not-downloaded', imageName: 'f'.repeat(64) }),
   ]);
 
   const target = await openDeviceStorage();
-  await restoreBytes(target, await exportBytes(source, tables), tables);
+  await restoreBytes(target, await exportBytes(source));
   expect(await target.imageStore.listImageNames()).toEqual([imageName]);
 });
 
@@ -70,6 +71,17 @@ test('gives a restored record an updatedAt after the version that it replaces', 
     reader.queryRows('SELECT updatedAt FROM accounts'),
   );
   expect(rows).toEqual([{ updatedAt: 5_001 }]);
+});
+
+test('leaves the indexes as they were', async () => {
+  const storage = await openLedger([buildTransaction()]);
+  const readSchema = () =>
+    storage.database.runQuery((reader) =>
+      reader.queryRows('SELECT sql FROM sqlite_schema ORDER BY name'),
+    );
+  const originalSchema = await readSchema();
+  await restoreBytes(storage, await exportBytes(storage));
+  expect(await readSchema()).toEqual(originalSchema);
 });
 
 test('rolls back the earlier tables when a later write fails', async () => {

@@ -1,5 +1,7 @@
 import { replaceAllRecords } from '@/data/archive/recordsByTable';
 import type { SqlWriter } from '@/data/database/database';
+import { saveQuotes } from '@/data/holdings/quotes';
+import { selectUsableQuotes } from '@/lib/holdings/quote';
 
 import type { ImageStore } from '../images/imageStore';
 import type { Archive } from './readArchive';
@@ -15,4 +17,5 @@ export async function restoreArchive(
 ): Promise<void> {
   for (const bytes of archive.images) await imageStore.saveImage(bytes);
   await replaceAllRecords(writer, archive.recordsByTable);
+  await saveQuotes(writer, selectUsableQuotes(archive.manifest.quotes, Date.now()));
 }
