@@ -1,11 +1,15 @@
 import { MIGRATIONS } from '../migrations/migrations';
 import { createDatabase, runInTransaction, type Database, type SqlConnection } from './database';
 
+/** With SQLite's default of 2 MiB, writes to a large ledger keep rereading its index pages. */
+const PAGE_CACHE_KIB = 32_768;
+
 /** Applies the pending migrations, each in its own transaction, and returns the database. */
 export async function openDatabase(
   connection: SqlConnection,
   migrations: readonly string[] = MIGRATIONS,
 ): Promise<Database> {
+  await connection.executeScript(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
   const [{ user_version: storedVersion }] = await connection.queryRows<{ user_version: number }>(
     'PRAGMA user_version',
   );
