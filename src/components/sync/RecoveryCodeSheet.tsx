@@ -61,6 +61,6 @@ export function RecoveryCodeSheet({ code, onClose }: RecoveryCodeSheetProps): Re
 }
 
 const styles = StyleSheet.create({
-  code: { padding: SPACING.lg, borderRadius: RADIUS.field },
-  group: { minWidth: '22%', letterSpacing: 1 },
+  code: { columnGap: 0, padding: SPACING.lg, borderRadius: RADIUS.field },
+  group: { minWidth: '25%', paddingHorizontal: SPACING.xs, letterSpacing: 1 },
 });

@@ -8,8 +8,9 @@ import { ListCell } from '../ui/ListCell';
 import { useSyncSummary } from './useSyncSummary';
 
 export function SyncStatusCell(): ReactElement {
-  const { title, icon, tone, problem, queuedCount } = useSyncSummary();
-  const hasBacklog = problem !== null && !isSyncOff(problem) && queuedCount > 0;
+  const { title, icon, tone, problem, queuedCount, lastSyncedAt } = useSyncSummary();
+  const hasBacklog =
+    problem !== null && !isSyncOff(problem) && lastSyncedAt !== null && queuedCount > 0;
   return (
     <ListCell
       title="Sync"

@@ -36,16 +36,18 @@ async function applyRows(
   if (records.length === 0) return;
   const fieldNames = listFieldNames(table);
   const items = records.map(({ updatedAt, content }) => `[${updatedAt},${content}]`);
+  // Without MATERIALIZED, SQLite renders an item as text again for each of its fields.
   await writer.executeStatement(
     table.name,
-    `INSERT INTO ${table.name}
+    `WITH items AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
+     INSERT INTO ${table.name}
        (${fieldNames.map((name) => `"${name}"`).join(', ')}, updatedAt, changeSequence)
      SELECT ${fieldNames.map((name) => `value ->> '$[1].${name}'`).join(', ')}, value ->> 0, ?
-     FROM json_each(?) WHERE true
+     FROM items WHERE true
      ON CONFLICT (id) DO UPDATE SET ${[...fieldNames, 'updatedAt', 'changeSequence']
        .map((name) => `"${name}" = excluded."${name}"`)
        .join(', ')}`,
-    [PULLED_SEQUENCE, `[${items.join(',')}]`],
+    [`[${items.join(',')}]`, PULLED_SEQUENCE],
   );
   await writer.executeStatement(
     'tombstones',

@@ -94,7 +94,7 @@ export function describeSyncStatus(status: SyncStatus, provider: CloudProvider):
   if (status.activity === 'syncing') {
     return { title: 'Syncing…', message: 'You can keep using Longtally in the meantime.' };
   }
-  return { title: 'Up to date', message: `Everything on this phone is saved in your ${provider}.` };
+  return { title: 'Up to date', message: `All your changes are saved in ${provider}.` };
 }
 
 /** Formats epoch milliseconds as `Today, 9:41 AM` or `Mar 12, 9:41 AM`. */

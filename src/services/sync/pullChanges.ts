@@ -1,3 +1,5 @@
+import { sum } from 'd3-array';
+
 import { requeuePulledRecords } from '@/data/sync/changeQueue';
 import { clearHeldRecords, hasHeldRecords, listKnownHeldRecords } from '@/data/sync/heldRecords';
 import { mergePulledRecords } from '@/data/sync/mergePulledRecords';
@@ -7,9 +9,10 @@ import { splitIntoBatches } from '@/lib/sync/splitIntoBatches';
 import { CopyLostError, type RecordPage } from '../cloud/cloudStore';
 import type { SyncContext } from './syncContext';
 import { readSyncState, updateSyncState } from './syncState';
+import { verifyAccount } from './verifyAccount';
 
 /** Records per transaction. Screens read and write between transactions. */
-const MERGE_BATCH_SIZE = 1_000;
+const MERGE_BATCH_SIZE = 2_000;
 
 async function mergeRecords(context: SyncContext, records: CloudRecord[]): Promise<void> {
   const { database, storage, tables } = context;
@@ -19,6 +22,16 @@ async function mergeRecords(context: SyncContext, records: CloudRecord[]): Promi
       mergePulledRecords(writer, tables, batch, pushedSequence),
     );
   }
+}
+
+async function commitPages(context: SyncContext, pages: RecordPage[]): Promise<void> {
+  const lastPage = pages.at(-1);
+  if (!lastPage) return;
+  const records = pages.flatMap((page) => page.records);
+  if (records.length > 0) await updateSyncState(context.storage, { isPullIncomplete: true });
+  await mergeRecords(context, records);
+  const { cursor, hasMore } = lastPage;
+  await updateSyncState(context.storage, { cursor, isPullIncomplete: hasMore });
 }
 
 /** Without a cursor nothing is known to be in the cloud. The pull then dequeues what is there. */
@@ -40,21 +53,28 @@ async function pullPages(
   reportProgress?: (recordCount: number) => void,
 ): Promise<void> {
   const { cloudStore, database, storage } = context;
+  await verifyAccount(context);
   let { cursor } = await readSyncState(storage);
   if (cursor === null) await requeueEverything(context);
 
+  // Small pages share a commit, because each commit reruns the queries of the open screens.
+  const pendingPages: RecordPage[] = [];
   let recordCount = 0;
   let page: RecordPage;
-  do {
-    context.throwIfCancelled();
-    page = await cloudStore.pullRecords(cursor);
-    if (page.records.length > 0) await updateSyncState(storage, { isPullIncomplete: true });
-    await mergeRecords(context, page.records);
-    cursor = page.cursor;
-    await updateSyncState(storage, { cursor, isPullIncomplete: page.hasMore });
-    recordCount += page.records.filter((record) => !isTombstone(record)).length;
-    if (recordCount > 0) reportProgress?.(recordCount);
-  } while (page.hasMore);
+  try {
+    do {
+      context.throwIfCancelled();
+      page = await cloudStore.pullRecords(cursor);
+      cursor = page.cursor;
+      pendingPages.push(page);
+      recordCount += page.records.filter((record) => !isTombstone(record)).length;
+      if (recordCount > 0) reportProgress?.(recordCount);
+      const pendingCount = sum(pendingPages, ({ records }) => records.length);
+      if (pendingCount >= MERGE_BATCH_SIZE) await commitPages(context, pendingPages.splice(0));
+    } while (page.hasMore);
+  } finally {
+    await commitPages(context, pendingPages);
+  }
 
   const hasUnreadableData = page.hasSkippedData || (await database.runQuery(hasHeldRecords));
   context.reportStatus({ hasUnreadableData });

@@ -5,7 +5,6 @@ import { pushChanges } from './pushChanges';
 import type { SyncContext } from './syncContext';
 import { syncImages } from './syncImages';
 import { readSyncState, updateSyncState } from './syncState';
-import { verifyAccount } from './verifyAccount';
 
 /** Runs one sync. It can be interrupted at any await: the next one repeats the unfinished step. */
 export async function runSync(context: SyncContext): Promise<void> {
@@ -13,7 +12,6 @@ export async function runSync(context: SyncContext): Promise<void> {
   const { pauseReason, cursor, lastSyncedAt } = await readSyncState(storage);
   if (pauseReason) throw new SyncError(pauseReason);
   if (!(await connectivity.isOnline())) throw new SyncError('unreachable');
-  await verifyAccount(context);
 
   if (cursor !== null) await retryHeldRecords(context);
   await pullChanges(context, (restoredCount) => {

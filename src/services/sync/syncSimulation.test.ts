@@ -7,6 +7,7 @@ import { transactionTable } from '@/data/transactions/transactionTable';
 import { buildTransaction } from '@test/support/ledgerFixtures';
 import { createSimulatedPhone } from '@test/support/sync/simulatedPhone';
 import { CLOUD_FAULTS, TEST_CLOUDS } from '@test/support/sync/testClouds';
+import { openTestConnection } from '@test/support/testDatabase';
 
 const RUN_COUNT = Number(process.env.SYNC_RUN_COUNT ?? 15);
 const TIMEOUT_MS = 120_000 + RUN_COUNT * 2_000;
@@ -116,14 +117,17 @@ function listPossibleWinners(writes) {
 test.each(TEST_CLOUDS)(
   'three phones and a new install converge on the latest committed writes, on $name',
   async ({ createCloud }) => {
+    const connections = await Promise.all(Array.from({ length: 4 }, openTestConnection));
     const property = fc.asyncProperty(scenarioArbitrary, async (scenario) => {
       // A crashed app leaves its request timeouts behind.
       jest.clearAllTimers();
       const cloud = createCloud();
-      const phones = await Promise.all([0, 1, 2].map(() => createSimulatedPhone(cloud)));
+      const phones = await Promise.all(
+        connections.map((connection) => createSimulatedPhone(cloud, connection)),
+      );
 
-      const committedVersions = await playScenario(cloud, phones, scenario);
-      const snapshots = await settlePhones(cloud, [...phones, await createSimulatedPhone(cloud)]);
+      const committedVersions = await playScenario(cloud, phones.slice(0, 3), scenario);
+      const snapshots = await settlePhones(cloud, phones);
 
       const [{ versions }] = snapshots;
       expect(snapshots).toEqual(Array(4).fill({ problem: null, queuedCount: 0, versions }));

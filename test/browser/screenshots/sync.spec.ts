@@ -24,3 +24,8 @@ test('sync with Google Drive', async ({ page }) => {
   await fillField(page, 'Recovery code', '7K2M-9QXD-4HTB-W6RA-0ZCE-5NVG-8JYP-3FS1');
   await captureScreen(page, 'sync-enter-code');
 });
+
+test('the sync banner on Home', async ({ page }) => {
+  await openApp(page, '/', ['Cloud is Google Drive']);
+  await captureScreen(page, 'sync-banner');
+});

@@ -1,8 +1,7 @@
-import { createDatabase } from '@/data/database/database';
+import { createDatabase, type SqlConnection } from '@/data/database/database';
 import { openDatabase } from '@/data/database/openDatabase';
 import { transactionTable } from '@/data/transactions/transactionTable';
 
-import { openTestConnection } from '../testDatabase';
 import { createMemoryStorage } from './memoryStorage';
 import type { TestCloud, WrapBoundary } from './testClouds';
 import { createTestDevice, type TestDevice } from './testDevice';
@@ -20,9 +19,13 @@ function waitForMicrotasks(): Promise<void> {
   return new Promise((resolve) => setImmediate(resolve));
 }
 
-export async function createSimulatedPhone(cloud: TestCloud): Promise<SimulatedPhone> {
-  const connection = await openTestConnection();
+/** @param connection - Emptied first, so that a long series of runs can reuse its memory. */
+export async function createSimulatedPhone(
+  cloud: TestCloud,
+  connection: SqlConnection,
+): Promise<SimulatedPhone> {
   await openDatabase(connection);
+  await connection.executeScript('DELETE FROM transactions; DELETE FROM tombstones');
   const storage = createMemoryStorage();
   const waitingCalls: (() => void)[] = [];
 
