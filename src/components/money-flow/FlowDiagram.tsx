@@ -20,6 +20,8 @@ import { TextButton } from '../ui/TextButton';
 import { createOpenHandler } from './createOpenHandler';
 
 const COLLAPSED_COUNTS = { sources: 3, destinations: 7, tags: 5 };
+/** These keep the canvas within the texture size of a phone's GPU. The list has no limit. */
+const EXPANDED_COUNTS = { sources: 12, destinations: 40, tags: 12 };
 /** From this amount, whole units no longer fit in a label. */
 const MINIMUM_COMPACT_CENTS = 10_000_000;
 
@@ -30,21 +32,23 @@ function getNodeColor({ type, origin }: FlowNode): ColorToken {
   return origin.kind === 'income' ? 'primary' : CATEGORY_GROUP_COLORS[origin.category.group];
 }
 
-export function FlowDiagram({ flow }: { flow: MoneyFlow }): ReactElement {
+interface FlowDiagramProps {
+  flow: MoneyFlow;
+  onShowList: () => void;
+}
+
+export function FlowDiagram({ flow, onShowList }: FlowDiagramProps): ReactElement {
   const currency = useHomeCurrency();
-  const [showsAll, setShowsAll] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(false);
   const [selectedKey, setSelectedKey] = useState<string | null>(null);
 
-  function listVisibleNodes(nodes: FlowNode[], collapsedCount: number): FlowNode[] {
-    return showsAll ? nodes : collapseNodes(nodes, collapsedCount);
-  }
-
-  const destinations = listVisibleNodes(flow.destinations, COLLAPSED_COUNTS.destinations);
+  const counts = isExpanded ? EXPANDED_COUNTS : COLLAPSED_COUNTS;
+  const destinations = collapseNodes(flow.destinations, counts.destinations);
   const selected =
     destinations.find(({ key }) => key === selectedKey) ?? destinations.find(hasTaggedSpending);
 
   function getPressHandler(node: FlowNode): (() => void) | undefined {
-    if (node.type === 'other') return () => setShowsAll(true);
+    if (node.type === 'other') return isExpanded ? onShowList : () => setIsExpanded(true);
     if (node.tags && node !== selected) return () => setSelectedKey(node.key);
     return createOpenHandler(node, flow.month);
   }
@@ -70,17 +74,17 @@ export function FlowDiagram({ flow }: { flow: MoneyFlow }): ReactElement {
       <SankeyChart
         accessibilityLabel={`Flow diagram of ${formatAmount(flow.incomeCents)} income and ${formatAmount(flow.spendingCents)} spending`}
         columnTitles={['Income', 'Categories', 'Tags']}
-        sources={listVisibleNodes(flow.sources, COLLAPSED_COUNTS.sources).map(convertNode)}
+        sources={collapseNodes(flow.sources, counts.sources).map(convertNode)}
         destinations={destinations.map(convertNode)}
         branch={
           selected?.tags && {
             parentKey: selected.key,
-            nodes: listVisibleNodes(selected.tags, COLLAPSED_COUNTS.tags).map(convertNode),
+            nodes: collapseNodes(selected.tags, counts.tags).map(convertNode),
           }
         }
       />
-      {showsAll && (
-        <TextButton label="Show fewer" icon="chevron-up" onPress={() => setShowsAll(false)} />
+      {isExpanded && (
+        <TextButton label="Show fewer" icon="chevron-up" onPress={() => setIsExpanded(false)} />
       )}
       <Divider />
       <AppText variant="caption">

@@ -39,7 +39,11 @@ export function MoneyFlowScreen(): ReactElement {
     return (
       <>
         <FlowSummaryCard flow={flow} />
-        {isList ? <FlowList flow={flow} /> : <FlowDiagram flow={flow} />}
+        {isList ? (
+          <FlowList flow={flow} />
+        ) : (
+          <FlowDiagram flow={flow} onShowList={() => setIsList(true)} />
+        )}
       </>
     );
   }
