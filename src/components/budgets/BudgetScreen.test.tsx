@@ -116,3 +116,8 @@ test.each(['Edit', 'Raise to $470', 'Add a line for Fuel'])(
     expect(screen).toHavePathname('/paywall');
   },
 );
+
+test('says that spending without an exchange rate is left out', async () => {
+  await renderApp('/budget', { seedDatabase: createLedgerSeed([{ accountId: 'euro' }], [BUDGET]) });
+  expect(screen.getByText(/leaves out your EUR accounts/)).toBeVisible();
+});

@@ -19,15 +19,19 @@ function formatGap({ accountName, missingRanges }: HistoryGap): string {
 
 /** Says what a starter budget is based on, and what it leaves out. */
 export function StarterNotes({ starter }: { starter: StarterBudget }): ReactElement {
-  const { range, gaps, uncategorizedCents, unconvertedCurrencies } = starter;
+  const { range, limits, gaps, uncategorizedCents, unconvertedCurrencies } = starter;
   const currency = useHomeCurrency();
   const openImport = useOpenImport();
   return (
     <>
-      <AppText>
-        Each line is your average over {formatCount(countRangeMonths(range), 'full month')},{' '}
-        {formatMonthRange(range)}. You can change any of them later.
-      </AppText>
+      {limits.length === 0 ? (
+        <AppText>There are no lines to suggest yet.</AppText>
+      ) : (
+        <AppText>
+          Each line is your average over {formatCount(countRangeMonths(range), 'full month')},{' '}
+          {formatMonthRange(range)}. You can change any of them later.
+        </AppText>
+      )}
       {gaps.length > 0 && (
         <Banner
           tone="warning"

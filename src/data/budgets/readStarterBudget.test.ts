@@ -55,3 +55,8 @@ test('does not name an empty month that an imported statement covers', async () 
   });
   expect(listMissingCardMonths(await readStarter(CARD_PURCHASES, [batch]))).toEqual(['Jan 2027']);
 });
+
+test('names the missing exchange rate when all spending is in another currency', async () => {
+  const starter = await readStarter([{ date: '2027-02-01', accountId: 'euro' }]);
+  expect(starter.unconvertedCurrencies).toEqual(['EUR']);
+});

@@ -45,6 +45,7 @@ export async function readStarterBudget(
   homeCurrency: string,
 ): Promise<StarterBudget | null> {
   const history = await readCashFlowHistory(reader, today, homeCurrency);
-  if (history === null || history.spending.length === 0) return null;
+  if (history === null) return null;
+  if (history.spending.length === 0 && history.unconvertedCurrencies.length === 0) return null;
   return buildStarterBudget(history, await listHistoryGaps(reader, history.range));
 }

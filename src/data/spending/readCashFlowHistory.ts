@@ -37,7 +37,7 @@ export async function readHistoryRange(
   return getRecentFullMonths(today, firstLedgerMonth, HISTORY_MONTH_COUNT);
 }
 
-/** Reads the last 12 full months, or `null` when they have no income or spending. */
+/** Reads the last 12 full months, or `null` when the ledger has no full month. */
 export async function readCashFlowHistory(
   reader: SqlReader,
   today: CalendarDate,
@@ -45,8 +45,7 @@ export async function readCashFlowHistory(
 ): Promise<CashFlowHistory | null> {
   const range = await readHistoryRange(reader, today);
   if (range === null) return null;
-  const cashFlow = await readCashFlow(reader, range, homeCurrency);
-  return isCashFlowEmpty(cashFlow) ? null : { ...cashFlow, range };
+  return { ...(await readCashFlow(reader, range, homeCurrency)), range };
 }
 
 /** Reads the average month of `readCashFlowHistory`, or `null` without a full month of data. */
@@ -56,5 +55,5 @@ export async function readMonthlyAverages(
   homeCurrency: string,
 ): Promise<MonthlyAverages | null> {
   const history = await readCashFlowHistory(reader, today, homeCurrency);
-  return history && calculateMonthlyAverages(history);
+  return history === null || isCashFlowEmpty(history) ? null : calculateMonthlyAverages(history);
 }
