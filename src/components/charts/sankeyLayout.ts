@@ -56,7 +56,7 @@ export interface PlacedNode {
   ribbonStart?: RibbonStart;
 }
 
-export interface SankeyLayout {
+interface SankeyLayout {
   height: number;
   columnXs: number[];
   sources: PlacedNode[];

@@ -8,7 +8,7 @@ import {
 
 const TREND_MONTH_COUNT = 12;
 
-export interface NetWorthTrend {
+interface NetWorthTrend {
   /** Up to a year of month-end values, then today's. */
   valuesCents: number[];
   /** `null` without history, and when an added account would read as growth. */

@@ -4,7 +4,7 @@ import { getYearOfDate, listMonths, type CalendarMonth } from '../dates/calendar
 import { formatMonth } from '../dates/formatDate';
 import type { MonthRange } from '../spending/monthRange';
 
-export interface ReportPeriod {
+interface ReportPeriod {
   label: string;
   range: MonthRange;
 }

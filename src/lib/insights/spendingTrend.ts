@@ -15,7 +15,7 @@ import { foldText } from '../transactions/foldText';
 const MINIMUM_RISE_CENTS = 100;
 
 /** Monthly averages in the home currency. */
-export interface SpendingTrend {
+interface SpendingTrend {
   /** Over the last 3 months of the range. */
   recentCents: number;
   /** Over the whole range. */
