@@ -1,6 +1,7 @@
 import type { CalendarDate, CalendarMonth } from '@/lib/dates/calendarDate';
 import type { ImportBatch, PastImport } from '@/lib/import/importBatch';
-import { listMissingMonths, type MonthRange } from '@/lib/import/missingMonths';
+import { listMissingMonths } from '@/lib/import/missingMonths';
+import type { MonthRange } from '@/lib/spending/monthRange';
 
 import type { SqlReader, SqlWriter } from '../database/database';
 import { listRecords } from '../records/readRecords';

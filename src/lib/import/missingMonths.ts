@@ -7,12 +7,8 @@ import {
   type CalendarDate,
   type CalendarMonth,
 } from '../dates/calendarDate';
+import type { MonthRange } from '../spending/monthRange';
 import type { StatementPeriod } from '../statements/parsedStatement';
-
-export interface MonthRange {
-  firstMonth: CalendarMonth;
-  lastMonth: CalendarMonth;
-}
 
 /**
  * Lists the runs of months that have no transaction and that no statement covers, from the first

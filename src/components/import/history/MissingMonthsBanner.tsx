@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import { countMonthsBetween } from '@/lib/dates/calendarDate';
 import { formatShortMonth } from '@/lib/dates/formatDate';
-import type { MonthRange } from '@/lib/import/missingMonths';
 import { formatCount } from '@/lib/money/formatNumber';
+import type { MonthRange } from '@/lib/spending/monthRange';
 
 import { Banner } from '../../ui/Banner';
 
