@@ -13,7 +13,6 @@ export interface Settings {
   subscriptionExpiresAt: number | null;
   reminderDays: number;
   theme: 'system' | 'dark' | 'light';
-  homeCurrency: string;
 }
 
 const DEFAULT_SETTINGS: Settings = {
@@ -22,7 +21,6 @@ const DEFAULT_SETTINGS: Settings = {
   subscriptionExpiresAt: null,
   reminderDays: 30,
   theme: 'system',
-  homeCurrency: 'USD',
 };
 
 export const useSettingsStore = create<Settings>()(

@@ -15,7 +15,7 @@ export async function openDeviceStorage(): Promise<DeviceStorage> {
 export function exportBytes(storage: DeviceStorage): Promise<Uint8Array> {
   return createArchive(storage, {
     exportDate: '2027-03-18',
-    preferences: { homeCurrency: 'CAD', reminderDays: 14, theme: 'dark' },
+    preferences: { reminderDays: 14, theme: 'dark' },
   });
 }
 

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { accountTable } from '@/data/accounts/accountTable';
 import { readAllRecords } from '@/data/archive/recordsByTable';
+import { saveHomeCurrency } from '@/data/currencies/homeCurrency';
 import { RECORD_TABLES } from '@/data/records/recordTables';
 import { saveRecords } from '@/data/records/writeRecords';
 import { useSettingsStore } from '@/stores/settingsStore';
@@ -30,10 +31,14 @@ async function runArchiveTask(controlName: string) {
   });
 }
 
-async function createEmptyArchive() {
-  const bytes = exportBytes(await openDeviceStorage());
+async function exportWithFakeTimers(storage: DeviceStorage) {
+  const bytes = exportBytes(storage);
   await jest.runAllTimersAsync();
   return bytes;
+}
+
+async function createEmptyArchive() {
+  return exportWithFakeTimers(await openDeviceStorage());
 }
 
 /** Picks `contents` for a restore on a phone that has one account. */
@@ -66,10 +71,17 @@ test('restores the preferences and keeps the trial', async () => {
   await pickArchive(await createEmptyArchive());
   await pressControl('Replace my data');
   expect(useSettingsStore.getState()).toMatchObject({
-    homeCurrency: 'CAD',
     reminderDays: 14,
     trialStart: '2027-03-18',
   });
+});
+
+test('restores the home currency', async () => {
+  const source = await openDeviceStorage();
+  await source.database.runTransaction((writer) => saveHomeCurrency(writer, 'CAD'));
+  await pickArchive(await exportWithFakeTimers(source));
+  await pressControl('Replace my data');
+  expect(screen.getByText('Totals in CAD')).toBeVisible();
 });
 
 test('changes nothing when the confirmation is cancelled', async () => {

@@ -2,11 +2,11 @@ import { useState, type ReactElement } from 'react';
 
 import { useForeignCurrencies } from '@/hooks/currencies/useForeignCurrencies';
 import { useHomeCurrency } from '@/hooks/currencies/useHomeCurrency';
+import { useSaveHomeCurrency } from '@/hooks/currencies/useSaveHomeCurrency';
 import { useGuardedAction } from '@/hooks/subscription/useGuardedAction';
 import { CURRENCY_NAMES } from '@/lib/currencies/currencyNames';
 import type { ForeignCurrency } from '@/lib/currencies/exchangeRate';
 import { groupDigits } from '@/lib/money/formatMoney';
-import { useSettingsStore } from '@/stores/settingsStore';
 
 import { AppText } from '../ui/AppText';
 import { EmptyState } from '../ui/EmptyState';
@@ -21,6 +21,7 @@ import { ExchangeRateSheet } from './ExchangeRateSheet';
 
 export function CurrenciesScreen(): ReactElement {
   const homeCurrency = useHomeCurrency();
+  const saveHomeCurrency = useSaveHomeCurrency();
   const query = useForeignCurrencies();
   const [editedCurrency, setEditedCurrency] = useState<ForeignCurrency | null>(null);
   const editRate = useGuardedAction(setEditedCurrency);
@@ -64,9 +65,9 @@ export function CurrenciesScreen(): ReactElement {
     <Screen header={<ScreenHeader title="Currencies" />}>
       <CurrencySelectField
         label="Home currency"
-        hint="Totals are shown in it. Budget and goal amounts that you typed aren’t converted."
+        hint="Totals are shown in it. Changing it doesn’t convert your budgets or yearly bills."
         value={homeCurrency}
-        onChange={(currency) => useSettingsStore.setState({ homeCurrency: currency })}
+        onChange={(currency) => void saveHomeCurrency(currency)}
       />
       <QueryView query={query}>{renderRates}</QueryView>
       {editedCurrency && (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useServices } from '@/hooks/app/useServices';
+import { useHomeCurrency } from '@/hooks/currencies/useHomeCurrency';
 import { useSettingsStore } from '@/stores/settingsStore';
 
 import { AppLockCell } from '../app-lock/AppLockCell';
@@ -31,6 +32,7 @@ const REMINDER_OPTIONS = [7, 14, 30, 60, 90].map((dayCount) => ({
 export function SettingsScreen(): ReactElement {
   const { appVersion, supportEmail } = useServices().buildSettings;
   const settings = useSettingsStore();
+  const homeCurrency = useHomeCurrency();
 
   return (
     <Screen header={<ScreenHeader title="Settings" />}>
@@ -56,7 +58,7 @@ export function SettingsScreen(): ReactElement {
         />
         <LinkCell
           title="Currencies"
-          subtitle={`Totals in ${settings.homeCurrency}`}
+          subtitle={`Totals in ${homeCurrency}`}
           icon="globe-outline"
           href="/settings/currencies"
         />

@@ -21,6 +21,13 @@ export const CREATE_ACCOUNTS = `
     changeSequence INTEGER NOT NULL
   ) STRICT;
 
+  CREATE TABLE households (
+    id TEXT PRIMARY KEY,
+    homeCurrency TEXT NOT NULL,
+    updatedAt INTEGER NOT NULL,
+    changeSequence INTEGER NOT NULL
+  ) STRICT;
+
   CREATE TABLE exchangeRates (
     id TEXT PRIMARY KEY,
     baseCurrency TEXT NOT NULL,

@@ -3,6 +3,7 @@ import { balanceCheckpointTable } from '../accounts/balanceCheckpointTable';
 import { budgetTable } from '../budgets/budgetTable';
 import { categoryTable } from '../categories/categoryTable';
 import { exchangeRateTable } from '../currencies/exchangeRateTable';
+import { householdTable } from '../currencies/householdTable';
 import { goalTable } from '../goals/goalTable';
 import { holdingTable } from '../holdings/holdingTable';
 import { csvMappingTable, importBatchTable } from '../import/importTables';
@@ -18,6 +19,7 @@ import type { RecordTable } from './recordTable';
 /** Every table that syncs and that the export archive contains. */
 export const RECORD_TABLES: readonly RecordTable[] = [
   // Referenced tables come before the tables that reference them.
+  householdTable,
   planTable,
   plannedYearTable,
   withdrawalTable,

@@ -13,12 +13,12 @@ export function useExportArchive(): { isExporting: boolean; exportArchive: () =>
 
   async function exportArchive(): Promise<void> {
     const exportDate = getToday();
-    const { homeCurrency, reminderDays, theme } = useSettingsStore.getState();
+    const { reminderDays, theme } = useSettingsStore.getState();
     setIsExporting(true);
     try {
       const contents = await createArchive(
         { database, imageStore },
-        { exportDate, preferences: { homeCurrency, reminderDays, theme } },
+        { exportDate, preferences: { reminderDays, theme } },
       ).finally(() => setIsExporting(false));
       const fileName = `Longtally-${exportDate}.zip`;
       await fileSharer.shareFile({ fileName, mimeType: 'application/zip', contents });

@@ -1,6 +1,6 @@
-import { useSettingsStore } from '@/stores/settingsStore';
+import { useHomeCurrencyStore } from '@/stores/homeCurrencyStore';
 
 /** Returns the ISO 4217 code of the currency that totals are shown in. */
 export function useHomeCurrency(): string {
-  return useSettingsStore((settings) => settings.homeCurrency);
+  return useHomeCurrencyStore((state) => state.homeCurrency);
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { priceSchema } from '../holdings/holding';
 import { imageNameSchema } from '../images/imageName';
-import { calendarDateSchema, currencySchema } from '../records/fieldSchemas';
+import { calendarDateSchema } from '../records/fieldSchemas';
 
 export const ARCHIVE_FORMAT = 'longtally-archive';
 
@@ -25,7 +25,6 @@ export const archiveHeaderSchema = z.object({
 export const manifestSchema = archiveHeaderSchema.extend({
   exportDate: calendarDateSchema,
   preferences: z.object({
-    homeCurrency: currencySchema,
     reminderDays: z.int().positive(),
     theme: z.enum(['system', 'dark', 'light']),
   }),
