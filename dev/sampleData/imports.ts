@@ -47,7 +47,6 @@ async function saveBatch(
       startBalanceCents: await readAccountBalance(writer, accountId, addDaysToDate(startDate, -1)),
       endBalanceCents,
       computedEndCents: endBalanceCents,
-      skippedDuplicateCount: 0,
       status: 'validated',
       createdAt: convertToLocalDate(endDate).getTime(),
     },

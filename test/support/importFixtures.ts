@@ -11,7 +11,6 @@ export function buildImportBatch(overrides: Partial<ImportBatch> = {}): ImportBa
     startBalanceCents: null,
     endBalanceCents: null,
     computedEndCents: null,
-    skippedDuplicateCount: 0,
     status: 'validated',
     createdAt: new Date(2027, 1, 1, 12).getTime(),
     ...overrides,

@@ -1,6 +1,6 @@
 import type { SqlReader, SqlWriter } from '../database/database';
 import { holdingTable } from '../holdings/holdingTable';
-import { csvMappingTable, importBatchTable } from '../import/importTables';
+import { csvMappingTable, importBatchTable, skippedRowTable } from '../import/importTables';
 import { holdingSnapshotTable } from '../net-worth/holdingSnapshotTable';
 import type { RecordTable } from '../records/recordTable';
 import { deleteRecords, deleteRecordsWhere } from '../records/writeRecords';
@@ -14,6 +14,7 @@ const DEPENDENT_TABLES: { table: RecordTable; noun?: string }[] = [
   { table: holdingTable, noun: 'holding' },
   { table: balanceCheckpointTable, noun: 'value update' },
   { table: importBatchTable, noun: 'past import' },
+  { table: skippedRowTable },
   { table: csvMappingTable },
   { table: holdingSnapshotTable },
 ];

@@ -1,6 +1,7 @@
 import { index, range } from 'd3-array';
 
 import { describeBatch } from '@/lib/import/balanceCheck';
+import { listSkippedRows } from '@/lib/import/skippedRow';
 import {
   isAcceptedTransfer,
   isRowIncluded,
@@ -19,7 +20,7 @@ import { recordRuleHits } from '../merchants/merchantRuleWrites';
 import { findRecord, listRecords } from '../records/readRecords';
 import { saveRecords } from '../records/writeRecords';
 import { transactionTable } from '../transactions/transactionTable';
-import { csvMappingTable, importBatchTable } from './importTables';
+import { csvMappingTable, importBatchTable, skippedRowTable } from './importTables';
 import { countAccountTransactions, UNPAIRED_SQL } from './ledgerQueries';
 
 /** Sync can change an account while its preview is open. Then nothing is written. */
@@ -93,5 +94,6 @@ export async function commitStatements(
   await recordRuleHits(writer, ruleIds);
   await saveRecords(writer, csvMappingTable, mappings);
   await saveRecords(writer, importBatchTable, batches);
+  await saveRecords(writer, skippedRowTable, previews.flatMap(listSkippedRows));
   return 'committed';
 }

@@ -3,11 +3,10 @@ import type { ImportBatch, PastImport } from '@/lib/import/importBatch';
 import { listMissingMonths } from '@/lib/import/missingMonths';
 import type { MonthRange } from '@/lib/spending/monthRange';
 
-import type { SqlReader, SqlWriter } from '../database/database';
+import type { SqlReader } from '../database/database';
 import { listRecords } from '../records/readRecords';
-import { deleteRecords, deleteRecordsWhere, saveRecords } from '../records/writeRecords';
-import { transactionTable } from '../transactions/transactionTable';
 import { importBatchTable } from './importTables';
+import { SHARED_TRANSACTIONS_SQL } from './undoImport';
 
 export interface ImportHistory {
   pastImports: PastImport[];
@@ -39,32 +38,24 @@ export async function readImportHistory(
      FROM importBatches AS batch WHERE accountId = ?`,
     [accountId],
   );
+  const sharedRows = await reader.queryRows<{ batchId: string; sharedCount: number }>(
+    `SELECT batchId, count(DISTINCT transactionId) AS sharedCount
+     FROM (${SHARED_TRANSACTIONS_SQL}) GROUP BY batchId`,
+  );
   const monthRows = await reader.queryRows<{ month: CalendarMonth }>(
     'SELECT DISTINCT substr(date, 1, 7) AS month FROM transactions WHERE accountId = ?',
     [accountId],
   );
   const countByBatchId = new Map(countRows.map((row) => [row.id, row.transactionCount]));
+  const sharedCountByBatchId = new Map(sharedRows.map((row) => [row.batchId, row.sharedCount]));
   const months = monthRows.map(({ month }) => month);
   const periods = batches.flatMap(({ period }) => period ?? []);
   return {
     pastImports: batches.map((batch) => ({
       ...batch,
       transactionCount: countByBatchId.get(batch.id) ?? 0,
+      sharedCount: sharedCountByBatchId.get(batch.id) ?? 0,
     })),
     missingMonths: listMissingMonths(months, periods, today),
   };
-}
-
-/** Deletes a batch and its transactions, and unpairs their transfers in other accounts. */
-export async function undoImport(writer: SqlWriter, batchId: string): Promise<void> {
-  const peers = await listRecords(
-    writer,
-    transactionTable,
-    'WHERE (id, transferPeerId) IN (SELECT transferPeerId, id FROM transactions WHERE importBatchId = ?)',
-    [batchId],
-  );
-  const unpairedPeers = peers.map((peer) => ({ ...peer, isTransfer: false, transferPeerId: null }));
-  await saveRecords(writer, transactionTable, unpairedPeers);
-  await deleteRecordsWhere(writer, transactionTable, 'importBatchId = ?', [batchId]);
-  await deleteRecords(writer, importBatchTable, [batchId]);
 }

@@ -9,9 +9,17 @@ export const CREATE_IMPORT_BATCHES = `
     startBalanceCents INTEGER,
     endBalanceCents INTEGER,
     computedEndCents INTEGER,
-    skippedDuplicateCount INTEGER NOT NULL,
     status TEXT NOT NULL,
     createdAt INTEGER NOT NULL,
+    updatedAt INTEGER NOT NULL,
+    changeSequence INTEGER NOT NULL
+  ) STRICT;
+
+  CREATE TABLE skippedRows (
+    id TEXT PRIMARY KEY,
+    accountId TEXT NOT NULL,
+    importBatchId TEXT NOT NULL,
+    transactionId TEXT NOT NULL,
     updatedAt INTEGER NOT NULL,
     changeSequence INTEGER NOT NULL
   ) STRICT;

@@ -6,7 +6,7 @@ import { exchangeRateTable } from '../currencies/exchangeRateTable';
 import { householdTable } from '../currencies/householdTable';
 import { goalTable } from '../goals/goalTable';
 import { holdingTable } from '../holdings/holdingTable';
-import { csvMappingTable, importBatchTable } from '../import/importTables';
+import { csvMappingTable, importBatchTable, skippedRowTable } from '../import/importTables';
 import { merchantRuleTable } from '../merchants/merchantRuleTable';
 import { holdingSnapshotTable } from '../net-worth/holdingSnapshotTable';
 import { planTable } from '../retirement/planTable';
@@ -32,6 +32,7 @@ export const RECORD_TABLES: readonly RecordTable[] = [
   importBatchTable,
   csvMappingTable,
   transactionTable,
+  skippedRowTable,
   merchantRuleTable,
   goalTable,
   roadmapColumnTable,

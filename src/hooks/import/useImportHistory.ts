@@ -1,4 +1,5 @@
-import { readImportHistory, undoImport, type ImportHistory } from '@/data/import/importHistory';
+import { readImportHistory, type ImportHistory } from '@/data/import/importHistory';
+import { undoImport } from '@/data/import/undoImport';
 import { readLastImportTimes } from '@/data/import/importReminders';
 import { convertToCalendarDate, type CalendarDate } from '@/lib/dates/calendarDate';
 

@@ -2,7 +2,7 @@ import { sum } from 'd3-array';
 
 import type { ImportBatch } from './importBatch';
 import { getCoverage, getEndBalance, getPostingDate } from './statementCoverage';
-import { countRows, isRowIncluded, type StatementPreview } from './statementPreview';
+import { isRowIncluded, type StatementPreview } from './statementPreview';
 
 const TOLERANCE_CENTS = 1;
 
@@ -66,7 +66,6 @@ export function describeBatch(preview: StatementPreview): Omit<ImportBatch, 'cre
     originKey,
     computedEndCents:
       startCents === null || status === 'noBalances' ? null : startCents + totalCents,
-    skippedDuplicateCount: countRows(preview.rows).skippedDuplicateCount,
     status: status === 'mismatch' ? 'mismatchAccepted' : 'validated',
   };
 }

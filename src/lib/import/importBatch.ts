@@ -20,7 +20,6 @@ export const importBatchSchema = z.object({
   endBalanceCents: optionalCentsSchema,
   /** The start plus the rows of the balance check; `null` when no check was possible. */
   computedEndCents: optionalCentsSchema,
-  skippedDuplicateCount: z.number().int().nonnegative(),
   status: z.enum(['validated', 'mismatchAccepted']),
   /** Epoch milliseconds. */
   createdAt: z.number().int(),
@@ -31,20 +30,6 @@ export type ImportBatch = z.infer<typeof importBatchSchema>;
 export interface PastImport extends ImportBatch {
   /** The batch's transactions that still exist. */
   transactionCount: number;
-}
-
-/** Lists the later batches that may have skipped rows as duplicates of those of `batch`. */
-export function listDependentBatches(
-  { period, createdAt }: ImportBatch,
-  accountBatches: readonly ImportBatch[],
-): ImportBatch[] {
-  if (!period) return [];
-  return accountBatches.filter(
-    (other) =>
-      other.createdAt > createdAt &&
-      other.skippedDuplicateCount > 0 &&
-      other.period !== null &&
-      other.period.startDate <= period.endDate &&
-      other.period.endDate >= period.startDate,
-  );
+  /** Those that another batch skipped as duplicates, which an undo keeps. */
+  sharedCount: number;
 }

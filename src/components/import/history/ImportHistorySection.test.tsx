@@ -23,12 +23,12 @@ test('undoes one import and keeps the other', async () => {
   expect(await readRecords(database, transactionTable)).toHaveLength(11);
 });
 
-test('warns before undoing rows that a later import skipped as duplicates', async () => {
+test('says that an undo keeps the rows that a later import skipped as duplicates', async () => {
   await importFromAccountScreen('overlap-1.ofx', 'overlap-2.ofx');
 
   await pressControl('Undo the import of overlap-1.ofx');
 
-  expect(screen.getByText(/Import overlap-2\.ofx again/)).toBeOnTheScreen();
+  expect(screen.getByText(/deletes 6 transactions.*keep 5 transactions/)).toBeOnTheScreen();
 });
 
 test('shows the months with no data', async () => {

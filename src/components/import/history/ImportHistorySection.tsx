@@ -5,7 +5,7 @@ import { useGuardedAction } from '@/hooks/subscription/useGuardedAction';
 import { useToday } from '@/hooks/app/useToday';
 import { convertToCalendarDate } from '@/lib/dates/calendarDate';
 import { formatShortDate } from '@/lib/dates/formatDate';
-import { listDependentBatches, type PastImport } from '@/lib/import/importBatch';
+import type { PastImport } from '@/lib/import/importBatch';
 import { formatCount } from '@/lib/money/formatNumber';
 
 import { IconButton } from '../../ui/IconButton';
@@ -56,11 +56,7 @@ export function ImportHistorySection({ accountId }: { accountId: string }): Reac
               ))}
             </ListSection>
             {importToUndo && (
-              <UndoImportDialog
-                batch={importToUndo}
-                dependentBatches={listDependentBatches(importToUndo, pastImports)}
-                onClose={() => setImportToUndo(null)}
-              />
+              <UndoImportDialog batch={importToUndo} onClose={() => setImportToUndo(null)} />
             )}
           </>
         )

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useUndoImport } from '@/hooks/import/useImportHistory';
-import type { ImportBatch, PastImport } from '@/lib/import/importBatch';
+import type { PastImport } from '@/lib/import/importBatch';
 import { formatCount } from '@/lib/money/formatNumber';
 import { showSnackbar } from '@/stores/snackbarStore';
 
@@ -9,25 +9,24 @@ import { ConfirmDialog } from '../../ui/ConfirmDialog';
 
 interface UndoImportDialogProps {
   batch: PastImport;
-  dependentBatches: ImportBatch[];
   onClose: () => void;
 }
 
-export function UndoImportDialog({
-  batch,
-  dependentBatches,
-  onClose,
-}: UndoImportDialogProps): ReactElement {
-  const undoImport = useUndoImport();
+function formatMessage({ fileName, transactionCount, sharedCount }: PastImport): string {
+  const deletedCount = transactionCount - sharedCount;
   const sentences = [
-    `This deletes ${formatCount(batch.transactionCount, 'transaction')} from ${batch.fileName}, along with your edits to them. Balances and holdings you set stay.`,
+    deletedCount > 0
+      ? `This deletes ${formatCount(deletedCount, 'transaction')} from ${fileName}, along with your edits.`
+      : `This takes ${fileName} off the list and deletes no transactions.`,
+    sharedCount > 0 &&
+      `You keep ${formatCount(sharedCount, 'transaction')} that another import also had.`,
+    'Balances and holdings you set stay.',
   ];
-  if (dependentBatches.length > 0) {
-    const fileNames = [...new Set(dependentBatches.map(({ fileName }) => fileName))].join(', ');
-    sentences.push(
-      `A later import skipped some as duplicates. Import ${fileNames} again to get those back.`,
-    );
-  }
+  return sentences.filter(Boolean).join(' ');
+}
+
+export function UndoImportDialog({ batch, onClose }: UndoImportDialogProps): ReactElement {
+  const undoImport = useUndoImport();
 
   async function confirmUndo(): Promise<void> {
     onClose();
@@ -39,7 +38,7 @@ export function UndoImportDialog({
     <ConfirmDialog
       isDestructive
       title="Undo this import?"
-      message={sentences.join('\n\n')}
+      message={formatMessage(batch)}
       confirmLabel="Undo import"
       onConfirm={() => void confirmUndo()}
       onCancel={onClose}
