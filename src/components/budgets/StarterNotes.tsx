@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useHomeCurrency } from '@/hooks/currencies/useHomeCurrency';
 import { openTotalTransactions } from '@/hooks/spending/openTotalTransactions';
-import { useOpenImport } from '@/hooks/spending/useOpenImport';
+import { useOpenImport } from '@/hooks/import/useOpenImport';
 import type { HistoryGap, StarterBudget } from '@/lib/budgets/starterBudget';
 import { formatRoundedCents } from '@/lib/money/formatMoney';
 import { formatCount } from '@/lib/money/formatNumber';

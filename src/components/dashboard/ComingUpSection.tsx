@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useComingUp } from '@/hooks/dashboard/useComingUp';
-import { useOpenImport } from '@/hooks/spending/useOpenImport';
+import { useOpenImport } from '@/hooks/import/useOpenImport';
 import type { ImportReminder } from '@/lib/import/importReminder';
 import { formatRoundedCents } from '@/lib/money/formatMoney';
 import { formatCount } from '@/lib/money/formatNumber';

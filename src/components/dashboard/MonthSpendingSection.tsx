@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useToday } from '@/hooks/app/useToday';
 import { useBudgetMonth } from '@/hooks/budgets/useBudgetQueries';
-import { useOpenImport } from '@/hooks/spending/useOpenImport';
+import { useOpenImport } from '@/hooks/import/useOpenImport';
 import { getMonthOfDate } from '@/lib/dates/calendarDate';
 import { formatMonthName } from '@/lib/dates/formatDate';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useOpenImport } from '@/hooks/spending/useOpenImport';
+import { useOpenImport } from '@/hooks/import/useOpenImport';
 
 import { EmptyState } from '../ui/EmptyState';
 import type { IconName } from '../ui/Icon';

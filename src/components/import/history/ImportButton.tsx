@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useOpenImport } from '@/hooks/spending/useOpenImport';
+import { useOpenImport } from '@/hooks/import/useOpenImport';
 
 import { ActionButton } from '../../ui/ActionButton';
 

@@ -1,10 +1,10 @@
 import { sum } from 'd3-array';
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MINIMUM_TOUCH_SIZE } from '@/constants/layout';
 import { useDebouncedValue } from '@/hooks/app/useDebouncedValue';
+import { useOpenImport } from '@/hooks/import/useOpenImport';
 import { useGuardedAction } from '@/hooks/subscription/useGuardedAction';
 import { useTransactionPages, useTransactionTotals } from '@/hooks/transactions/useTransactionList';
 import { useTransactionSelection } from '@/hooks/transactions/useTransactionSelection';
@@ -47,12 +47,13 @@ export function TransactionListScreen({
   const { data: totals = [] } = useTransactionTotals(filter);
   const selection = useTransactionSelection();
   const [isAdding, setIsAdding] = useState(false);
-  const openImport = useGuardedAction(() => router.push('/import'));
+  const openImport = useOpenImport();
   const openAddSheet = useGuardedAction(() => setIsAdding(true));
   const startSelection = useGuardedAction(selection.resetSelection);
 
   const totalCount = sum(totals, (total) => total.transactionCount);
   const isFiltered = !isFilterEmpty(filter);
+  const onlyAccountId = filter.accountIds?.length === 1 ? filter.accountIds[0] : undefined;
 
   function changeFilter(nextFilter: TransactionFilter): void {
     setTypedFilter(nextFilter);
@@ -103,7 +104,7 @@ export function TransactionListScreen({
             size="small"
             icon="download-outline"
             label="Import"
-            onPress={openImport}
+            onPress={() => openImport(onlyAccountId)}
             style={styles.importButton}
           />
         )}
@@ -117,7 +118,7 @@ export function TransactionListScreen({
           <ListEmptyState
             filter={filter}
             onClearFilter={() => changeFilter({})}
-            onImport={openImport}
+            onImport={() => openImport(onlyAccountId)}
             onAdd={openAddSheet}
           />
         }
