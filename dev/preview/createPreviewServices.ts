@@ -8,6 +8,7 @@ import { createWorkerPool } from '@/services/simulation/workerPool';
 import { devConnectivity } from '../devConnectivity';
 import { TextDatePicker } from '../fakes/TextDatePicker';
 import { addPreviewStyles } from './addPreviewStyles';
+import { browserAppearance } from './browserAppearance';
 import { openBrowserImageStore } from './browserImageStore';
 import { browserFilePicker } from './browserFilePicker';
 import { browserPhotoLibrary } from './browserPhotoLibrary';
@@ -20,6 +21,7 @@ export async function createPreviewServices(): Promise<DeviceServices> {
   addPreviewStyles();
   await LoadSkiaWeb({ locateFile: () => Asset.fromModule(canvasKitAsset).uri });
   return {
+    appearance: browserAppearance,
     connectivity: devConnectivity,
     DatePicker: TextDatePicker,
     deviceLock: previewDeviceLock,

@@ -1,3 +1,5 @@
+import { Appearance } from 'react-native';
+
 import { nativeDeviceLock } from './app-lock/nativeDeviceLock';
 import { nativeConnectivity } from './connectivity/nativeConnectivity';
 import { NativeDatePicker } from './datePicker/NativeDatePicker';
@@ -11,6 +13,7 @@ import { createWorkletThread } from './simulation/workletThread';
 
 export function createDeviceServices(): DeviceServices {
   return {
+    appearance: Appearance,
     connectivity: nativeConnectivity,
     DatePicker: NativeDatePicker,
     deviceLock: nativeDeviceLock,

@@ -1,6 +1,7 @@
 import type { Database } from '@/data/database/database';
 
 import type { DeviceLock } from './app-lock/deviceLock';
+import type { SystemAppearance } from './appearance/appearance';
 import type { Billing } from './billing/billing';
 import type { CloudStore } from './cloud/cloudStore';
 import type { Connectivity } from './connectivity/connectivity';
@@ -15,6 +16,7 @@ import type { SimulationWorker } from './simulation/simulationWorker';
 
 /** Features of the phone that the browser preview and tests replace with stand-ins. */
 export interface DeviceServices {
+  appearance: SystemAppearance;
   connectivity: Connectivity;
   DatePicker: DatePicker;
   deviceLock: DeviceLock;

@@ -15,6 +15,7 @@ import { openTestDatabase } from './testDatabase';
 
 export async function createTestServices(): Promise<Services> {
   return {
+    appearance: { setColorScheme: jest.fn() },
     billing: createFakeBilling(),
     buildSettings: FAKE_BUILD_SETTINGS,
     cloudStore: createFakeCloudStore(),

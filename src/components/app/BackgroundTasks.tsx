@@ -1,3 +1,4 @@
+import { useSystemAppearance } from '@/hooks/app/useSystemAppearance';
 import { useBudgetCarryOver } from '@/hooks/budgets/useBudgetCarryOver';
 import { useAchievementCoordinator } from '@/hooks/goals/useAchievementCoordinator';
 import { useQuoteRefresher } from '@/hooks/holdings/useQuoteRefresher';
@@ -7,6 +8,7 @@ import { useBackgroundSync } from '@/hooks/sync/useBackgroundSync';
 
 /** Runs the coordinators that keep working on every screen. */
 export function BackgroundTasks(): null {
+  useSystemAppearance();
   useSubscriptionRefresh();
   useBackgroundSync();
   useQuoteRefresher();

@@ -20,6 +20,15 @@ test('applies the chosen theme', async () => {
   expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({ color: '#FFFFFF' });
 });
 
+test.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+])('with the %s theme, sets the color scheme of system dialogs to %s', async (theme, expected) => {
+  const { appearance } = await renderApp('/settings', { settings: { theme: 'light' } });
+  await selectOption('Theme', theme);
+  expect(appearance.setColorScheme).toHaveBeenLastCalledWith(expected);
+});
+
 test('stores the import reminder frequency', async () => {
   await renderApp('/settings');
   await selectOption('Import reminders', 14);
