@@ -55,7 +55,7 @@ export async function saveSampleValueHistory(
         accountId: account.id,
         month,
         valueCents: interpolateValue(account.openingBalanceCents, valueCents, progress),
-        refreshDate: null,
+        quoteDate: null,
       })),
     );
   await saveRecords(writer, holdingSnapshotTable, snapshots);

@@ -6,7 +6,7 @@ import { formatCentsAsDecimal } from '@/lib/money/formatMoney';
 import { readAccountBalances } from '../accounts/balances';
 import type { SqlReader, SqlWriter } from '../database/database';
 import { listRecords } from '../records/readRecords';
-import { deleteRecords, saveRecords } from '../records/writeRecords';
+import { editHoldings } from './editHoldings';
 import { holdingTable } from './holdingTable';
 import { listHoldingValues } from './listHoldingValues';
 
@@ -43,7 +43,7 @@ export async function addHoldingFromCash(
 ): Promise<void> {
   const { id, accountId } = holding;
   const availableCash = (await readAvailableCash(writer, today)).get(accountId);
-  await saveRecords(writer, holdingTable, [holding]);
+  await editHoldings(writer, { savedHoldings: [holding] }, today);
   const added = (await listHoldingValues(writer, today)).find((value) => value.holding.id === id);
   if (!availableCash || !added) return;
 
@@ -57,8 +57,8 @@ export async function addHoldingFromCash(
   };
   if (remainingCents > 0) {
     const quantity = formatCentsAsDecimal(remainingCents);
-    await saveRecords(writer, holdingTable, [{ ...cashHolding, quantity }]);
+    await editHoldings(writer, { savedHoldings: [{ ...cashHolding, quantity }] }, today);
   } else {
-    await deleteRecords(writer, holdingTable, [cashHolding.id]);
+    await editHoldings(writer, { deletedIds: [cashHolding.id] }, today);
   }
 }

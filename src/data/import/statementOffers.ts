@@ -1,4 +1,5 @@
 // What a committed statement can set besides transactions: the account's balance or its holdings.
+import { convertToCalendarDate } from '@/lib/dates/calendarDate';
 import { convertPositions, type HoldingChanges } from '@/lib/import/convertPositions';
 import {
   getEndBalance,
@@ -9,9 +10,9 @@ import type { AssignedStatement } from '@/lib/import/statementPreview';
 
 import { setAccountBalance } from '../accounts/balances';
 import type { SqlReader, SqlWriter } from '../database/database';
+import { editHoldings } from '../holdings/editHoldings';
 import { holdingTable } from '../holdings/holdingTable';
 import { listRecords } from '../records/readRecords';
-import { deleteRecords, saveRecords } from '../records/writeRecords';
 import { listAccountBatches } from './importHistory';
 import { readPostedBalance, sumUnpostedCents } from './ledgerQueries';
 
@@ -54,9 +55,9 @@ export async function acceptStatementOffer(
   offer: StatementOffer,
 ): Promise<void> {
   if (offer.type === 'holdings') {
-    const removedIds = offer.removedHoldings.map(({ id }) => id);
-    await deleteRecords(writer, holdingTable, removedIds);
-    await saveRecords(writer, holdingTable, offer.savedHoldings);
+    const deletedIds = offer.removedHoldings.map(({ id }) => id);
+    const today = convertToCalendarDate(Date.now());
+    await editHoldings(writer, { savedHoldings: offer.savedHoldings, deletedIds }, today);
     return;
   }
   const { date, amountCents } = offer.endBalance;

@@ -20,7 +20,7 @@ export const CREATE_HOLDINGS = `
     accountId TEXT NOT NULL,
     month TEXT NOT NULL,
     valueCents INTEGER,
-    refreshDate TEXT,
+    quoteDate TEXT,
     updatedAt INTEGER NOT NULL,
     changeSequence INTEGER NOT NULL
   ) STRICT;

@@ -18,7 +18,7 @@ async function readHistory({ accounts, transactions = [], holdings = [], snapsho
     accountId: 'account-1',
     month,
     valueCents,
-    refreshDate: null,
+    quoteDate: null,
   }));
   await seedRecords(database, holdingSnapshotTable, holdingSnapshots);
   const netWorth = await database.runQuery((reader) => readNetWorth(reader, '2027-03-18', 'USD'));

@@ -1,56 +1,68 @@
-import { rollup, sum } from 'd3-array';
+import { group } from 'd3-array';
 
 import { getMonthOfDate, type CalendarDate } from '@/lib/dates/calendarDate';
-import type { HoldingSnapshot } from '@/lib/net-worth/holdingSnapshot';
+import type { HoldingValue } from '@/lib/holdings/valueHolding';
+import {
+  buildHoldingSnapshot,
+  canReplaceSnapshot,
+  type HoldingSnapshot,
+} from '@/lib/net-worth/holdingSnapshot';
 
-import { listAccounts } from '../accounts/listAccounts';
-import type { SqlWriter } from '../database/database';
+import type { SqlReader, SqlWriter } from '../database/database';
 import { listHoldingValues } from '../holdings/listHoldingValues';
 import { listRecords } from '../records/readRecords';
 import { saveRecords } from '../records/writeRecords';
 import { holdingSnapshotTable } from './holdingSnapshotTable';
 
-export type SnapshotTrigger = 'start' | 'edit' | 'refresh';
+async function readValuesByAccountId(
+  reader: SqlReader,
+  today: CalendarDate,
+): Promise<Map<string, HoldingValue[]>> {
+  return group(await listHoldingValues(reader, today), ({ account }) => account.id);
+}
 
-/**
- * Records this month's value of each account's holdings where it has changed. Every write queues
- * a push, so after a price refresh has written a snapshot, only an edit rewrites it that day.
- */
-export async function recordHoldingSnapshots(
+function saveSnapshots(writer: SqlWriter, snapshots: HoldingSnapshot[]): Promise<void> {
+  // One account with a mistyped quantity must not fail the transaction.
+  const validSnapshots = snapshots.filter(({ valueCents }) =>
+    Number.isSafeInteger(valueCents ?? 0),
+  );
+  return saveRecords(writer, holdingSnapshotTable, validSnapshots);
+}
+
+/** Records this month's value of the accounts whose holdings the user has just edited. */
+export async function recordEditedSnapshots(
+  writer: SqlWriter,
+  accountIds: ReadonlySet<string>,
+  today: CalendarDate,
+): Promise<void> {
+  const valuesByAccountId = await readValuesByAccountId(writer, today);
+  const snapshots = [...accountIds].map((accountId) =>
+    buildHoldingSnapshot(accountId, getMonthOfDate(today), valuesByAccountId.get(accountId) ?? []),
+  );
+  await saveSnapshots(writer, snapshots);
+}
+
+/** Records this month's value of each account that newer quotes or accrued interest changed. */
+export async function recordRevaluedSnapshots(
   writer: SqlWriter,
   today: CalendarDate,
-  trigger: SnapshotTrigger,
 ): Promise<void> {
   const month = getMonthOfDate(today);
-  const valueByAccountId = rollup(
-    await listHoldingValues(writer, today),
-    (holdingValues) => sum(holdingValues, ({ valueCents }) => valueCents),
-    ({ account }) => account.id,
-  );
-  const snapshots = await listRecords(
+  const storedSnapshots = await listRecords(
     writer,
     holdingSnapshotTable,
     'WHERE month <= ? ORDER BY month',
     [month],
   );
-  const latestByAccountId = new Map(snapshots.map((snapshot) => [snapshot.accountId, snapshot]));
+  const latestByAccountId = new Map(storedSnapshots.map((stored) => [stored.accountId, stored]));
 
-  const changedSnapshots: HoldingSnapshot[] = [];
-  for (const { id: accountId } of await listAccounts(writer)) {
-    const latest = latestByAccountId.get(accountId);
-    const valueCents = valueByAccountId.get(accountId) ?? null;
-    if (valueCents === (latest?.valueCents ?? null)) continue;
-    if (trigger !== 'edit' && latest?.refreshDate === today) continue;
-    // One account with a mistyped quantity must not fail the others' snapshots.
-    if (!Number.isSafeInteger(valueCents ?? 0)) continue;
-    const refreshDate = trigger === 'refresh' ? today : null;
-    changedSnapshots.push({
-      id: `${accountId}:${month}`,
-      accountId,
-      month,
-      valueCents,
-      refreshDate,
+  const snapshots = [...(await readValuesByAccountId(writer, today))]
+    .map(([accountId, holdingValues]) => buildHoldingSnapshot(accountId, month, holdingValues))
+    .filter((snapshot) => {
+      const latest = latestByAccountId.get(snapshot.accountId);
+      const isChanged =
+        snapshot.valueCents !== latest?.valueCents || snapshot.quoteDate !== latest.quoteDate;
+      return isChanged && canReplaceSnapshot(snapshot, latest);
     });
-  }
-  await saveRecords(writer, holdingSnapshotTable, changedSnapshots);
+  await saveSnapshots(writer, snapshots);
 }

@@ -1,10 +1,10 @@
-import { holdingTable } from '@/data/holdings/holdingTable';
-import { deleteRecords } from '@/data/records/writeRecords';
+import { editHoldings } from '@/data/holdings/editHoldings';
 
+import { getToday } from '../app/useToday';
 import { useGuardedWrite, type WriteResult } from '../database/useGuardedWrite';
 
 export function useDeleteHolding(): (holdingId: string) => Promise<WriteResult> {
   return useGuardedWrite((writer, holdingId: string) =>
-    deleteRecords(writer, holdingTable, [holdingId]),
+    editHoldings(writer, { deletedIds: [holdingId] }, getToday()),
   );
 }

@@ -6,8 +6,7 @@ import {
   readAvailableCash,
   type AvailableCash,
 } from '@/data/holdings/cashFunding';
-import { holdingTable } from '@/data/holdings/holdingTable';
-import { saveRecords } from '@/data/records/writeRecords';
+import { editHoldings } from '@/data/holdings/editHoldings';
 import type { Account } from '@/lib/accounts/account';
 import { canHoldInvestments } from '@/lib/holdings/holding';
 import { createHoldingFormSchema, type HoldingFormValues } from '@/lib/holdings/holdingForm';
@@ -93,7 +92,7 @@ export function useHoldingForm(
     const holding = buildHoldingFromForm(values, { id, edited, now });
     return values.isTakenFromCash
       ? addHoldingFromCash(writer, holding, today, randomUUID)
-      : saveRecords(writer, holdingTable, [holding]);
+      : editHoldings(writer, { savedHoldings: [holding] }, today);
   });
 
   return {

@@ -1,5 +1,8 @@
+import { max, sum } from 'd3-array';
 import { z } from 'zod';
 
+import { convertToCalendarDate, type CalendarMonth } from '../dates/calendarDate';
+import type { HoldingValue } from '../holdings/valueHolding';
 import { calendarDateSchema, idSchema } from '../records/fieldSchemas';
 
 /** What an account's holdings were worth in a month: the part of history that no ledger has. */
@@ -10,8 +13,41 @@ export const holdingSnapshotSchema = z.object({
   month: z.string().regex(/^\d{4}-\d{2}$/),
   /** In the account's currency. `null` marks the month in which its last holding was removed. */
   valueCents: z.number().int().nullable(),
-  /** The day of the price refresh that wrote `valueCents`; `null` when something else wrote it. */
-  refreshDate: calendarDateSchema.nullable(),
+  /** The date of the newest fetched price in `valueCents`; `null` when it uses none. */
+  quoteDate: calendarDateSchema.nullable(),
 });
 
 export type HoldingSnapshot = z.infer<typeof holdingSnapshotSchema>;
+
+function getQuoteTime({ holding, latestPrice }: HoldingValue): number | undefined {
+  return latestPrice?.asOf === holding.typedPriceAt ? undefined : latestPrice?.asOf;
+}
+
+/** @param holdingValues - Every holding of the account. */
+export function buildHoldingSnapshot(
+  accountId: string,
+  month: CalendarMonth,
+  holdingValues: readonly HoldingValue[],
+): HoldingSnapshot {
+  const quoteTime = max(holdingValues, getQuoteTime);
+  return {
+    id: `${accountId}:${month}`,
+    accountId,
+    month,
+    valueCents: holdingValues.length > 0 ? sum(holdingValues, (value) => value.valueCents) : null,
+    quoteDate: quoteTime === undefined ? null : convertToCalendarDate(quoteTime),
+  };
+}
+
+/**
+ * Whether `snapshot` may replace `stored` when no holding was edited. Quotes do not sync, so it
+ * needs quotes from a later day. Values that use no quote are equal on every device.
+ */
+export function canReplaceSnapshot(
+  snapshot: HoldingSnapshot,
+  stored: HoldingSnapshot | undefined,
+): boolean {
+  // Without `stored`, a snapshot that uses quotes may not have been pulled yet.
+  if (snapshot.quoteDate === null) return stored?.quoteDate === null;
+  return !stored?.quoteDate || snapshot.quoteDate > stored.quoteDate;
+}

@@ -1,0 +1,31 @@
+import type { CalendarDate } from '@/lib/dates/calendarDate';
+import type { Holding } from '@/lib/holdings/holding';
+
+import type { SqlWriter } from '../database/database';
+import { recordEditedSnapshots } from '../net-worth/recordHoldingSnapshots';
+import { listRecords } from '../records/readRecords';
+import { deleteRecords, saveRecords } from '../records/writeRecords';
+import { holdingTable } from './holdingTable';
+
+interface HoldingEdit {
+  savedHoldings?: Holding[];
+  deletedIds?: string[];
+}
+
+/** Applies a user's edit of holdings, and records the new value of each account that it affects. */
+export async function editHoldings(
+  writer: SqlWriter,
+  { savedHoldings = [], deletedIds = [] }: HoldingEdit,
+  today: CalendarDate,
+): Promise<void> {
+  const previousHoldings = await listRecords(
+    writer,
+    holdingTable,
+    'WHERE id IN (SELECT value FROM json_each(?))',
+    [JSON.stringify([...savedHoldings.map(({ id }) => id), ...deletedIds])],
+  );
+  await deleteRecords(writer, holdingTable, deletedIds);
+  await saveRecords(writer, holdingTable, savedHoldings);
+  const accountIds = [...previousHoldings, ...savedHoldings].map(({ accountId }) => accountId);
+  await recordEditedSnapshots(writer, new Set(accountIds), today);
+}
