@@ -18,6 +18,8 @@ interface BarChartProps extends CartesianChartProps {
   highlightedBar?: { index: number; color: ColorToken };
   /** Text above each bar. */
   barLabels?: string[];
+  /** The top of the scale. The default is the tallest bar. */
+  yMaximum?: number;
 }
 
 /** One bar per x value. `xValues` are consecutive integers, such as ages or indexes. */
@@ -35,7 +37,7 @@ export function BarChart(props: BarChartProps): ReactElement | null {
     <ChartFrame
       {...props}
       xDomain={[xValues[0] - 0.5, xValues[xValues.length - 1] + 0.5]}
-      yDomain={[yMinimum, yMaximum]}
+      yDomain={[yMinimum, props.yMaximum ?? yMaximum]}
       renderMarks={({ xScale, yScale }, colors) => {
         const width = Math.min(MAXIMUM_BAR_WIDTH, (xScale(1) - xScale(0)) * BAR_WIDTH_FRACTION);
         return layers.flatMap((layer) =>

@@ -38,15 +38,15 @@ export function ChartAxisLabels({ geometry, layout }: ChartLayerProps): ReactEle
           {label}
         </ChartLabel>
       ))}
-      {yGuides.map(({ value, label, color }, index) => (
+      {yGuides.map(({ value, label, color, labelSide = 'right' }, index) => (
         // Labels alternate above and below their lines, so that two close guides stay legible.
         <ChartLabel
           key={index}
           isBold
           layout={layout}
-          x={plot.right}
+          x={plot[labelSide]}
           y={yScale(value) + (index % 2 === 0 ? -10 : 10)}
-          align="right"
+          align={labelSide}
           color={color}
         >
           {label}

@@ -23,6 +23,8 @@ export interface ChartGuide {
   value: number;
   label: string;
   color?: ColorToken;
+  /** The end of a horizontal guide that has the label. The default is `right`. */
+  labelSide?: 'left' | 'right';
 }
 
 export interface ChartGeometry {
