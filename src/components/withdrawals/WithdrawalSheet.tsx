@@ -49,6 +49,7 @@ export function WithdrawalSheet({ savedPlan, draft, onClose }: WithdrawalSheetPr
         onClose={onClose}
       >
         <CurrencyInput
+          autoFocus={isNew}
           label="Amount"
           hint="Everything that left the account, including tax withheld."
           {...form.bindField('amountCents')}

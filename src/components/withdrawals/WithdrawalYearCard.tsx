@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { TAX_TREATMENT_LABELS } from '@/lib/accounts/account';
-import { formatCents, formatRoundedCents } from '@/lib/money/formatMoney';
-import { formatPercent } from '@/lib/money/formatNumber';
+import { formatRoundedCents } from '@/lib/money/formatMoney';
 import { sumBalances } from '@/lib/retirement/planFigures';
 import { WITHDRAWAL_SOURCES } from '@/lib/withdrawals/withdrawal';
+import { describeRmdProgress, describeYearProgress } from '@/lib/withdrawals/withdrawalText';
 import type { WithdrawalYear } from '@/lib/withdrawals/withdrawalYears';
 
 import { TableCard } from '../retirement/TableCard';
@@ -13,19 +13,6 @@ import { Column } from '../ui/Column';
 import { FigureText } from '../ui/FigureText';
 import { LinearProgress } from '../ui/LinearProgress';
 
-function describeProgress(
-  actualCents: number,
-  plannedCents: number,
-  elapsedFraction: number,
-): string {
-  if (plannedCents === 0) return 'Your plan takes nothing from savings this year.';
-  if (actualCents > plannedCents)
-    return `That’s ${formatCents(actualCents - plannedCents)} more than planned for the whole year.`;
-  if (elapsedFraction === 1)
-    return `That’s ${formatCents(plannedCents - actualCents)} less than planned.`;
-  return `You’ve taken ${formatPercent(actualCents / plannedCents)} of the planned amount, with ${formatPercent(elapsedFraction)} of the year gone.`;
-}
-
 export function WithdrawalYearCard({
   withdrawalYear,
 }: {
@@ -33,7 +20,8 @@ export function WithdrawalYearCard({
 }): ReactElement {
   const { year, planned, actual, elapsedFraction } = withdrawalYear;
   const actualCents = sumBalances(actual);
-  const plannedCents = sumBalances(planned);
+  const plannedCents = sumBalances(planned.centsBySource);
+  const rmdText = describeRmdProgress(withdrawalYear);
 
   return (
     <TableCard
@@ -54,7 +42,8 @@ export function WithdrawalYearCard({
               markerFraction={elapsedFraction < 1 ? elapsedFraction : undefined}
             />
           )}
-          <AppText>{describeProgress(actualCents, plannedCents, elapsedFraction)}</AppText>
+          <AppText>{describeYearProgress(withdrawalYear)}</AppText>
+          {rmdText !== null && <AppText variant="caption">{rmdText}</AppText>}
         </>
       }
       columnTitles={['From', 'Planned', 'Actual']}
@@ -62,7 +51,7 @@ export function WithdrawalYearCard({
         key: source,
         cells: [
           TAX_TREATMENT_LABELS[source],
-          formatRoundedCents(planned[source]),
+          formatRoundedCents(planned.centsBySource[source]),
           formatRoundedCents(actual[source]),
         ],
       }))}

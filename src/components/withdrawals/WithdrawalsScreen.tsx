@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { Fragment, useState, type ReactElement } from 'react';
 
+import { StaleBalancesNotice } from '@/components/retirement/StaleBalancesNotice';
 import { useToday } from '@/hooks/app/useToday';
 import type { Draft } from '@/hooks/forms/useSchemaForm';
 import { useGuardedAction } from '@/hooks/subscription/useGuardedAction';
@@ -10,6 +11,7 @@ import { formatShortDate } from '@/lib/dates/formatDate';
 import { formatCents } from '@/lib/money/formatMoney';
 import { countWorkingYears } from '@/lib/retirement/engine/schedule';
 import type { Withdrawal } from '@/lib/withdrawals/withdrawal';
+import { selectDefaultSource } from '@/lib/withdrawals/withdrawalYears';
 
 import type { PlanScreenProps } from '../retirement/PlanRoute';
 import { ActionButton } from '../ui/ActionButton';
@@ -36,7 +38,7 @@ export function WithdrawalsScreen({ savedPlan }: PlanScreenProps): ReactElement 
       planId: record.id,
       date: today,
       amountCents: null,
-      source: 'taxable',
+      source: query.data ? selectDefaultSource(query.data[0]) : 'taxable',
     });
   }
 
@@ -47,7 +49,9 @@ export function WithdrawalsScreen({ savedPlan }: PlanScreenProps): ReactElement 
         isRetired && <ActionButton icon="add" label="Add withdrawal" onPress={addWithdrawal} />
       }
     >
-      {!isRetired && (
+      {isRetired ? (
+        <StaleBalancesNotice savedPlan={savedPlan} />
+      ) : (
         <EmptyState
           icon="hourglass-outline"
           title={`Starts in ${plan.birthYear + plan.retireAge}`}

@@ -61,6 +61,7 @@ export const CREATE_RETIREMENT_PLANS = `
     planId TEXT NOT NULL,
     year INTEGER NOT NULL,
     centsBySource TEXT NOT NULL,
+    rmdCents INTEGER NOT NULL,
     updatedAt INTEGER NOT NULL,
     changeSequence INTEGER NOT NULL
   ) STRICT;

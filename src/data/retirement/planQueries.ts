@@ -1,3 +1,4 @@
+import { convertToCalendarDate, getYearOfDate } from '@/lib/dates/calendarDate';
 import type { RetirementPlan } from '@/lib/retirement/plan';
 import { buildSavedPlan, type SavedPlan } from '@/lib/retirement/savedPlan';
 
@@ -27,4 +28,13 @@ export async function findSavedPlan(
 ): Promise<SavedPlan | null> {
   const record = await findRecord(reader, planTable, planId);
   return record && attachResult(reader, record, startYear);
+}
+
+/** Returns the calendar year of the plan's last edit, or `null` when the plan is missing. */
+export async function findPlanEditYear(reader: SqlReader, planId: string): Promise<number | null> {
+  const [row] = await reader.queryRows<{ updatedAt: number }>(
+    'SELECT updatedAt FROM retirementPlans WHERE id = ?',
+    [planId],
+  );
+  return row ? getYearOfDate(convertToCalendarDate(row.updatedAt)) : null;
 }

@@ -8,7 +8,7 @@ import {
 } from '@/lib/withdrawals/withdrawalYears';
 
 import type { SqlReader, SqlWriter } from '../database/database';
-import { listRecords } from '../records/readRecords';
+import { findRecord, listRecords } from '../records/readRecords';
 import { deleteRecords, saveRecords } from '../records/writeRecords';
 import { plannedYearTable, withdrawalTable } from './withdrawalTables';
 
@@ -27,26 +27,42 @@ export async function readWithdrawalYears(
   return listWithdrawalYears(plan, withdrawals, plannedYears, today);
 }
 
-/** Saves `withdrawal`. The first one of a year also stores that year's planned amounts. */
-export async function saveWithdrawal(
+export async function findLatestWithdrawal(reader: SqlReader): Promise<Withdrawal | null> {
+  const withdrawals = await listRecords(
+    reader,
+    withdrawalTable,
+    'ORDER BY date DESC, updatedAt DESC LIMIT 1',
+  );
+  return withdrawals.at(0) ?? null;
+}
+
+/** Stores the planned amounts of `year`. Only the current year, while it is empty, is replaced. */
+async function savePlannedYear(
   writer: SqlWriter,
-  { plan }: SavedPlan,
-  withdrawal: Withdrawal,
+  { record, plan }: SavedPlan,
+  year: number,
 ): Promise<void> {
-  const { planId } = withdrawal;
-  const year = getYearOfDate(withdrawal.date);
-  const yearWithdrawals = await listRecords(
+  const id = `${record.id}:${year}`;
+  const withdrawals = await listRecords(
     writer,
     withdrawalTable,
     'WHERE planId = ? AND date LIKE ?',
-    [planId, `${year}-%`],
+    [record.id, `${year}-%`],
   );
-  if (yearWithdrawals.length === 0) {
-    const centsBySource = calculatePlannedWithdrawals(plan, year);
-    await saveRecords(writer, plannedYearTable, [
-      { id: `${planId}:${year}`, planId, year, centsBySource },
-    ]);
-  }
+  const isReplaceable = year === plan.startYear && withdrawals.length === 0;
+  if (!isReplaceable && (await findRecord(writer, plannedYearTable, id))) return;
+  await saveRecords(writer, plannedYearTable, [
+    { id, planId: record.id, year, ...calculatePlannedWithdrawals(plan, year) },
+  ]);
+}
+
+/** Saves `withdrawal`. The first one of a year also stores that year's planned amounts. */
+export async function saveWithdrawal(
+  writer: SqlWriter,
+  savedPlan: SavedPlan,
+  withdrawal: Withdrawal,
+): Promise<void> {
+  await savePlannedYear(writer, savedPlan, getYearOfDate(withdrawal.date));
   await saveRecords(writer, withdrawalTable, [withdrawal]);
 }
 

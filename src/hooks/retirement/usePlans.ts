@@ -1,4 +1,4 @@
-import { findSavedPlan, listSavedPlans } from '@/data/retirement/planQueries';
+import { findPlanEditYear, findSavedPlan, listSavedPlans } from '@/data/retirement/planQueries';
 import { getYearOfDate } from '@/lib/dates/calendarDate';
 import type { SavedPlan } from '@/lib/retirement/savedPlan';
 
@@ -15,4 +15,8 @@ export function usePlan(planId: string): QueryResult<SavedPlan | null> {
   return useDatabaseQuery(['plan', planId, year], (reader) => findSavedPlan(reader, planId, year), {
     keepsPreviousData: true,
   });
+}
+
+export function usePlanEditYear(planId: string): QueryResult<number | null> {
+  return useDatabaseQuery(['planEditYear', planId], (reader) => findPlanEditYear(reader, planId));
 }

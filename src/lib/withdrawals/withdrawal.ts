@@ -23,6 +23,8 @@ export const plannedYearSchema = z.object({
   planId: idSchema,
   year: z.int(),
   centsBySource: z.record(withdrawalSchema.shape.source, amountCentsSchema),
+  /** The part of the traditional amount that is a required minimum distribution. */
+  rmdCents: amountCentsSchema,
 });
 
 export type Withdrawal = z.infer<typeof withdrawalSchema>;

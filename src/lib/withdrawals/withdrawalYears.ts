@@ -1,3 +1,4 @@
+import { maxIndex } from 'd3-array';
 import { getDayOfYear, getDaysInYear } from 'date-fns';
 
 import { convertToLocalDate, getYearOfDate, type CalendarDate } from '../dates/calendarDate';
@@ -5,25 +6,35 @@ import { convertToCents } from '../money/cents';
 import { buildYearlyTable } from '../retirement/analysis/yearlyTable';
 import { buildMeanMarketPath } from '../retirement/engine/marketPath';
 import type { SimulationPlan } from '../retirement/plan';
-import type { CentsBySource, PlannedYear, Withdrawal } from './withdrawal';
+import {
+  WITHDRAWAL_SOURCES,
+  type CentsBySource,
+  type PlannedYear,
+  type Withdrawal,
+} from './withdrawal';
+
+type PlannedAmounts = Pick<PlannedYear, 'centsBySource' | 'rmdCents'>;
 
 export interface WithdrawalYear {
   year: number;
   /** The share of the year that has passed. */
   elapsedFraction: number;
-  planned: CentsBySource;
+  planned: PlannedAmounts;
   actual: CentsBySource;
   withdrawals: Withdrawal[];
 }
 
 /** Returns what the plan takes from savings, tax included, in a run that starts in `year`. */
-export function calculatePlannedWithdrawals(plan: SimulationPlan, year: number): CentsBySource {
+export function calculatePlannedWithdrawals(plan: SimulationPlan, year: number): PlannedAmounts {
   const oneYearPlan = { ...plan, startYear: year, endAge: year - plan.birthYear };
   const [row] = buildYearlyTable(oneYearPlan, buildMeanMarketPath(oneYearPlan));
   return {
-    taxable: convertToCents(row.taxableWithdrawal),
-    traditional: convertToCents(row.traditionalWithdrawal + row.rmd),
-    roth: convertToCents(row.rothWithdrawal),
+    centsBySource: {
+      taxable: convertToCents(row.taxableWithdrawal),
+      traditional: convertToCents(row.traditionalWithdrawal + row.rmd),
+      roth: convertToCents(row.rothWithdrawal),
+    },
+    rmdCents: convertToCents(row.rmd),
   };
 }
 
@@ -56,9 +67,18 @@ export function listWithdrawalYears(
         year,
         elapsedFraction:
           year === currentYear ? getDayOfYear(localToday) / getDaysInYear(localToday) : 1,
-        planned: storedYear?.centsBySource ?? calculatePlannedWithdrawals(plan, year),
+        planned: storedYear ?? calculatePlannedWithdrawals(plan, year),
         actual: sumBySource(withdrawals),
         withdrawals,
       };
     });
+}
+
+/** Returns the source of the year's latest withdrawal or, before the first, of most of its plan. */
+export function selectDefaultSource({
+  withdrawals,
+  planned,
+}: WithdrawalYear): Withdrawal['source'] {
+  const largestIndex = maxIndex(WITHDRAWAL_SOURCES, (source) => planned.centsBySource[source]);
+  return withdrawals.at(0)?.source ?? WITHDRAWAL_SOURCES[largestIndex];
 }

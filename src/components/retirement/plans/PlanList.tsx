@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useToday } from '@/hooks/app/useToday';
 import { openPlanDetail, openPlanResults, useOpenNewPlan } from '@/hooks/retirement/planRoutes';
+import { useWithdrawalPlan } from '@/hooks/withdrawals/useWithdrawalPlan';
 import { formatShortDate } from '@/lib/dates/formatDate';
 import type { SavedPlan } from '@/lib/retirement/savedPlan';
 
@@ -12,10 +13,11 @@ import { SuccessRing } from '../SuccessRing';
 import { getPlanStatus } from './getPlanStatus';
 import { PlanMenuButton } from './PlanMenuButton';
 
-/** @param savedPlans - One or more plans. Withdrawals opens for the first. */
+/** @param savedPlans - One or more plans. */
 export function PlanList({ savedPlans }: { savedPlans: SavedPlan[] }): ReactElement {
   const today = useToday();
   const openNewPlan = useOpenNewPlan();
+  const withdrawalPlan = useWithdrawalPlan(savedPlans).record;
   return (
     <ListSection
       title="Retirement plans"
@@ -47,9 +49,13 @@ export function PlanList({ savedPlans }: { savedPlans: SavedPlan[] }): ReactElem
       <ListCell
         icon="swap-vertical-outline"
         title="Withdrawals"
-        subtitle="Compare actual with planned"
+        subtitle={
+          savedPlans.length > 1
+            ? `Compared with “${withdrawalPlan.name}”`
+            : 'Compare actual with planned'
+        }
         accessoryIcon="chevron-forward"
-        onPress={() => openPlanDetail(savedPlans[0].record.id, 'withdrawals')}
+        onPress={() => openPlanDetail(withdrawalPlan.id, 'withdrawals')}
       />
     </ListSection>
   );

@@ -11,6 +11,7 @@ import { ScreenHeader } from '../../ui/ScreenHeader';
 import { Skeleton } from '../../ui/Skeleton';
 import { MissingCostNotices } from '../MissingCostNotices';
 import type { PlanScreenProps } from '../PlanRoute';
+import { StaleBalancesNotice } from '../StaleBalancesNotice';
 import { BalanceChartCard } from './BalanceChartCard';
 import { DetailLinks } from './DetailLinks';
 import { DownMarketCard } from './DownMarketCard';
@@ -75,6 +76,7 @@ export function ResultsScreen({ savedPlan }: PlanScreenProps): ReactElement {
             analysis={analysis}
             onPress={() => openPlanDetail(record.id, 'spending')}
           />
+          <StaleBalancesNotice savedPlan={savedPlan} />
           <MissingCostNotices plan={plan} />
           <BalanceChartCard savedPlan={savedPlan} analysis={analysis} />
           {fixes.length > 0 && (
