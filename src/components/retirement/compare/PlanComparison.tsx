@@ -8,20 +8,12 @@ import type { SavedPlan } from '@/lib/retirement/savedPlan';
 import { formatSuccessRate } from '@/lib/retirement/successDisplay';
 
 import { Banner } from '../../ui/Banner';
-import { CardHeader } from '../../ui/CardHeader';
 import { Column } from '../../ui/Column';
 import { JobErrorBanner } from '../JobErrorBanner';
-import { TableCard } from '../TableCard';
+import { ComparisonTable } from './ComparisonTable';
 import { MedianLinesCard } from './MedianLinesCard';
 
 const PENDING_TEXT = '…';
-
-const BASE_MEASURES: Record<string, (results: BaseResults) => string> = {
-  Success: ({ successRate }) => formatSuccessRate(successRate),
-  'After a bad start': ({ downMarket }) => formatSuccessRate(downMarket.decileSuccessRates[0]),
-  'Median left at the end': ({ balancePercentiles }) =>
-    formatCompactDollars(balancePercentiles[balancePercentiles.length - 1].p50),
-};
 
 /** Runs two or three plans with the seed of the first. */
 export function PlanComparison({ savedPlans }: { savedPlans: SavedPlan[] }): ReactElement {
@@ -32,16 +24,11 @@ export function PlanComparison({ savedPlans }: { savedPlans: SavedPlan[] }): Rea
   const spending = useJobResults('sustainableSpending', requests);
   const baseResults = passes.results.map((pass) => pass?.results);
   const differences = listInputDifferences(plans);
+  const hasDifferentSeeds = savedPlans.some(({ plan }) => plan.seed !== plans[0].seed);
 
-  const [successRow, ...otherRows] = Object.entries(BASE_MEASURES).map(
-    ([label, formatMeasure]) => ({
-      key: label,
-      cells: [
-        label,
-        ...baseResults.map((results) => (results ? formatMeasure(results) : PENDING_TEXT)),
-      ],
-    }),
-  );
+  function listTexts(formatResults: (results: BaseResults) => string): string[] {
+    return baseResults.map((results) => (results ? formatResults(results) : PENDING_TEXT));
+  }
   const spendingTexts = spending.results.map((amount) =>
     amount === undefined ? PENDING_TEXT : formatMonthlyAmount(amount),
   );
@@ -49,29 +36,39 @@ export function PlanComparison({ savedPlans }: { savedPlans: SavedPlan[] }): Rea
   return (
     <Column gap="md" aria-busy={spending.results.includes(undefined)}>
       <JobErrorBanner status={passes.hasError ? passes : spending} />
-      <TableCard
-        header={
-          <CardHeader
-            title="Results"
-            caption={`Tested in the markets of “${names[0]}”, so another plan’s own results can differ by a point.`}
-          />
+      <ComparisonTable
+        title="Results"
+        caption={
+          hasDifferentSeeds
+            ? 'All use the first plan’s markets, so the others can differ slightly from their own results.'
+            : undefined
         }
-        columnTitles={['', ...names]}
+        names={names}
         rows={[
-          { ...successRow, isEmphasized: true },
-          { key: 'spending', cells: ['Sustainable Spending', ...spendingTexts] },
-          ...otherRows,
+          {
+            label: 'Success',
+            texts: listTexts(({ successRate }) => formatSuccessRate(successRate)),
+          },
+          { label: 'Sustainable Spending', texts: spendingTexts },
+          {
+            label: 'Success after a bad start',
+            texts: listTexts(({ downMarket }) =>
+              formatSuccessRate(downMarket.decileSuccessRates[0]),
+            ),
+          },
+          {
+            label: 'Median left at the end',
+            texts: listTexts(({ balancePercentiles: rows }) =>
+              formatCompactDollars(rows[rows.length - 1].p50),
+            ),
+          },
         ]}
       />
       {baseResults.every((results) => results !== undefined) && (
         <MedianLinesCard names={names} startYear={plans[0].startYear} baseResults={baseResults} />
       )}
       {differences.length > 0 ? (
-        <TableCard
-          header={<CardHeader title="What’s different" />}
-          columnTitles={['', ...names]}
-          rows={differences.map(({ label, texts }) => ({ key: label, cells: [label, ...texts] }))}
-        />
+        <ComparisonTable title="What’s different" names={names} rows={differences} />
       ) : (
         <Banner
           tone="neutral"
