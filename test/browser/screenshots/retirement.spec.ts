@@ -1,6 +1,8 @@
 import { captureScreen } from '../captureScreen';
-import { fillFields } from '../planSteps';
+import { fillFields, FIRST_PLAN_FIELDS } from '../planSteps';
 import { fillField, openApp, pressButton, test } from '../previewTest';
+
+const WORKER_SCRIPT_PATTERN = '**/simulation-*.js';
 
 test('sample plan', async ({ page }) => {
   await openApp(page, '/plan', ['Load sample household']);
@@ -70,4 +72,24 @@ test('first plan of a retiree with nine-digit savings', async ({ page }) => {
   await captureScreen(page, 'withdrawal-form');
   await pressButton(page, 'Save');
   await captureScreen(page, 'withdrawals');
+});
+
+test('a run that is running, cancelled and failed', async ({ page }) => {
+  await openApp(page, '/plans/new');
+  // An empty worker script never answers.
+  await page.route(WORKER_SCRIPT_PATTERN, (route) =>
+    route.fulfill({ contentType: 'text/javascript', body: '' }),
+  );
+  await fillFields(page, FIRST_PLAN_FIELDS);
+  await pressButton(page, 'Run plan');
+  await captureScreen(page, 'results-running', { isLoading: true });
+  await pressButton(page, 'Cancel');
+  await captureScreen(page, 'results-cancelled');
+
+  // An answer without a result fails the run.
+  await page.route(WORKER_SCRIPT_PATTERN, (route) =>
+    route.fulfill({ contentType: 'text/javascript', body: 'onmessage = () => postMessage({})' }),
+  );
+  await pressButton(page, 'Run plan');
+  await captureScreen(page, 'results-failed');
 });
