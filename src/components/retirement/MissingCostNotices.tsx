@@ -13,7 +13,7 @@ export function MissingCostNotices({ plan }: { plan: SimulationPlan }): ReactEle
       {plan.annualWages === 0 && hasTaxWhileWorking(plan) && (
         <Banner
           tone="warning"
-          message="Some income or withdrawals come while you’re still working. Add your pay under Contributions so they’re taxed in the right bracket."
+          message="Some income or withdrawals come while you’re still working. Add your pay under Taxes and fees so they’re taxed in the right bracket."
         />
       )}
       {plan.preMedicareHealthAnnual === 0 && needsPreMedicareCost(plan, plan.startYear) && (

@@ -20,7 +20,7 @@ export function StaleBalancesNotice({
       tone="warning"
       title={`Update your savings for ${plan.startYear}`}
       message={`This plan was last edited in ${editYear}, and still starts from ${formatDollars(sumBalances(plan.balances))}.`}
-      action={{ label: 'Update savings', onPress: () => openEditor(record.id) }}
+      action={{ label: 'Update savings', onPress: () => openEditor(record.id, 'balances') }}
     />
   );
 }

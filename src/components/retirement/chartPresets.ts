@@ -1,9 +1,8 @@
 import type { ColorToken } from '@/constants/colors';
 import { formatCompactDollars, formatDollars } from '@/lib/money/formatMoney';
 import { formatPercent } from '@/lib/money/formatNumber';
-import { TARGET_SUCCESS_RATE } from '@/lib/retirement/analysis/targets';
 
-import type { ChartAxis, ChartGuide } from '../charts/chartLayout';
+import type { ChartAxis } from '../charts/chartLayout';
 import type { ChartSeries } from '../charts/ChartScrubber';
 import type { TooltipContent } from '../charts/ChartTooltip';
 
@@ -12,12 +11,6 @@ export const AGE_AXIS: ChartAxis = { formatValue: String };
 export const DOLLAR_AXIS: ChartAxis = { formatValue: (amount) => formatCompactDollars(amount) };
 
 export const RATE_AXIS: ChartAxis = { formatValue: (rate) => formatPercent(rate) };
-
-export const TARGET_GUIDE: ChartGuide = {
-  value: TARGET_SUCCESS_RATE,
-  label: '80% target',
-  color: 'warning',
-};
 
 /** Colors of the lines of a chart, in order. */
 export const SERIES_COLORS: ColorToken[] = ['series1', 'series2', 'series3', 'series4', 'series5'];

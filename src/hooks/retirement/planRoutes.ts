@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 
+import type { PlanInputs } from '@/lib/retirement/plan';
+
 import { useGuardedAction } from '../subscription/useGuardedAction';
 
 export type PlanDetail =
@@ -13,9 +15,10 @@ export function openPlanDetail(planId: string, detail: PlanDetail): void {
   router.push({ pathname: `/plans/[planId]/${detail}`, params: { planId } });
 }
 
-export function useOpenPlanEditor(): (planId: string) => void {
-  return useGuardedAction((planId: string) =>
-    router.push({ pathname: '/plans/[planId]/edit', params: { planId } }),
+/** The editor opens with the section of `fieldName` expanded. */
+export function useOpenPlanEditor(): (planId: string, fieldName?: keyof PlanInputs) => void {
+  return useGuardedAction((planId: string, fieldName?: keyof PlanInputs) =>
+    router.push({ pathname: '/plans/[planId]/edit', params: { planId, fieldName } }),
   );
 }
 

@@ -1,3 +1,4 @@
+import { tickStep } from 'd3-array';
 import { useState } from 'react';
 
 import type { SpendingPoint } from '@/lib/retirement/analysis/spending';
@@ -9,9 +10,9 @@ import { useDebouncedSuccessRate } from './useDebouncedSuccessRate';
 import type { JobStatus } from './useJobResults';
 import { useSpendingCurve } from './useSpendingCurve';
 
-/** Stepper presses and drag positions between two points of the curve. */
+/** The approximate counts of stepper presses and drag positions between two points of the curve. */
 const STEPS_PER_POINT = 5;
-const DRAG_POSITIONS_PER_POINT = 50;
+const DRAG_POSITIONS_PER_POINT = 20;
 
 export interface WhatIfSpending extends JobStatus {
   domain: [number, number];
@@ -55,11 +56,11 @@ export function useWhatIfSpending(
         : { monthlySpend, successRate: exactRate ?? interpolateSuccessRate(points, monthlySpend) },
     isExact: exactRate !== undefined,
     dragAmount(amount) {
-      const unit = pointSpacing / DRAG_POSITIONS_PER_POINT;
-      setAmount(Math.round(Math.round(amount / unit) * unit));
+      const unit = tickStep(0, pointSpacing, DRAG_POSITIONS_PER_POINT);
+      setAmount(Math.round(amount / unit) * unit);
     },
     stepAmount(direction) {
-      const unit = pointSpacing / STEPS_PER_POINT;
+      const unit = tickStep(0, pointSpacing, STEPS_PER_POINT);
       const stepIndex =
         direction > 0 ? Math.floor(monthlySpend / unit) : Math.ceil(monthlySpend / unit);
       setAmount((stepIndex + direction) * unit);

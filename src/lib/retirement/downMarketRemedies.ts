@@ -1,6 +1,6 @@
 import { formatDollars } from '../money/formatMoney';
 import { MINIMUM_STOCK_PCT, type PlanInputs, type SimulationPlan } from './plan';
-import { getCurrentAge } from './planFigures';
+import { getCurrentAge, hasRetired } from './planFigures';
 
 const FLOOR_FACTOR = 0.9;
 const STOCK_REDUCTION_PCT = 20;
@@ -17,10 +17,9 @@ export function listDownMarketRemedies(plan: SimulationPlan): Remedy[] {
 
   const retireAge = Math.max(plan.retireAge, getCurrentAge(plan)) + 1;
   if (retireAge <= plan.endAge) {
-    const title =
-      plan.retireAge < getCurrentAge(plan)
-        ? 'Work again for a year'
-        : `Retire a year later, at ${retireAge}`;
+    const title = hasRetired(plan)
+      ? 'Work again for a year'
+      : `Retire a year later, at ${retireAge}`;
     remedies.push({ field: 'retireAge', title, changes: { retireAge } });
   }
 

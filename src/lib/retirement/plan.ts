@@ -86,7 +86,11 @@ export const planInputsSchema = z.object({
   endAge: adultAgeSchema.default(95),
   filingStatus: filingStatusSchema,
   balances: z.object({ taxable: amountSchema, traditional: amountSchema, roth: amountSchema }),
-  taxableCostBasisPct: createPercentSchema(0, 200).default(100),
+  taxableCostBasisPct: createRangeSchema(
+    0,
+    200,
+    'Enter the share you paid in, from 0 to 200%. Cash is 100%.',
+  ).default(100),
   annualSavings: amountSchema.default(0),
   savingsAllocationPct: z
     .object({ taxable: sharePctSchema, traditional: sharePctSchema, roth: sharePctSchema })

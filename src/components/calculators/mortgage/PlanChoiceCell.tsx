@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useApplyPlanChanges } from '@/hooks/retirement/useApplyPlanChanges';
 import { addMortgageCashFlows } from '@/lib/calculators/mortgageCashFlows';
 import type { RetirementPlan } from '@/lib/retirement/plan';
+import { formatAgeRange } from '@/lib/retirement/planText';
 
 import { ListCell } from '../../ui/ListCell';
 
@@ -22,12 +23,11 @@ export function PlanChoiceCell({
   const addition = addMortgageCashFlows(plan, paymentCentsByYear);
   if (!addition.isSolved) return <ListCell title={plan.name} subtitle={addition.reason} />;
 
-  const { cashFlows, startAge, endAge, isReplacement } = addition.value;
-  const ageText = startAge === endAge ? `at age ${endAge}` : `from age ${startAge} to ${endAge}`;
+  const { cashFlows, isReplacement } = addition.value;
   return (
     <ListCell
       title={plan.name}
-      subtitle={`${isReplacement ? 'Replaces its mortgage with' : 'Adds'} payments ${ageText}`}
+      subtitle={`${isReplacement ? 'Replaces its mortgage with' : 'Adds'} payments ${formatAgeRange(addition.value)}`}
       accessoryIcon="add"
       onPress={() => void applyChanges({ cashFlows }).then(onDone)}
     />

@@ -14,10 +14,10 @@ export function DownMarketScreen({ savedPlan }: PlanScreenProps): ReactElement {
       {(analysis) => (
         <>
           <ExposureCard savedPlan={savedPlan} analysis={analysis} />
-          <DownMarketCard analysis={analysis} />
+          <DownMarketCard savedPlan={savedPlan} analysis={analysis} />
           <RemedyList savedPlan={savedPlan} analysis={analysis} />
           <HistoricalReplayCards savedPlan={savedPlan} analysis={analysis} />
-          <DecileTable downMarket={analysis.downMarket} />
+          <DecileTable savedPlan={savedPlan} analysis={analysis} />
         </>
       )}
     </AnalysisDetailScreen>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useJobResults } from '@/hooks/retirement/useJobResults';
 import { formatPercent } from '@/lib/money/formatNumber';
 import { formatMonthlyAmount } from '@/lib/retirement/planText';
+import { describeEarlyYears } from '@/lib/retirement/resultText';
 
 import { AppText } from '../../ui/AppText';
 import { Column } from '../../ui/Column';
@@ -31,7 +32,7 @@ export function ExposureCard({ savedPlan: { plan }, analysis }: AnalysisProps): 
           <AppText>
             In the worst tenth of scenarios, your investments {yearlyReturn < 0 ? 'lose' : 'gain'}{' '}
             about <StrongText>{formatPercent(Math.abs(yearlyReturn), 1)} a year</StrongText> after
-            inflation for your first five retired years.
+            inflation in {describeEarlyYears(plan)}.
           </AppText>
         </Column>
       </Row>

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { formatDollars } from '@/lib/money/formatMoney';
 import { formatCount } from '@/lib/money/formatNumber';
-import type { SimulationPlan } from '@/lib/retirement/plan';
 import { formatMonthlyAmount } from '@/lib/retirement/planText';
+import { describeFloorEffect } from '@/lib/retirement/resultText';
 
 import { AppText } from '../../ui/AppText';
 import { CardHeader } from '../../ui/CardHeader';
@@ -11,14 +11,6 @@ import { Divider } from '../../ui/Divider';
 import { Surface } from '../../ui/Surface';
 import { ValueRow } from '../../ui/ValueRow';
 import type { AnalysisProps } from '../PlanRoute';
-
-function describeFloorEffect({ floorMonthly }: SimulationPlan, gain: number): string {
-  if (!floorMonthly)
-    return 'This plan never cuts back. A Spending Floor would let you spend more in good years by spending less when stocks fall.';
-  if (gain <= 0)
-    return 'Sustainable Spending is at or below your floor, so it doesn’t rely on any cuts.';
-  return `${formatDollars(gain)} a month of your Sustainable Spending depends on really dropping to ${formatDollars(floorMonthly)} whenever stocks fall.`;
-}
 
 /** Shows how much of Sustainable Spending rests on the cuts of the Spending Floor. */
 export function FloorEffectCard({ savedPlan: { plan }, analysis }: AnalysisProps): ReactElement {
@@ -32,8 +24,9 @@ export function FloorEffectCard({ savedPlan: { plan }, analysis }: AnalysisProps
       <CardHeader title="With and without cuts" />
       <AppText>
         {describeFloorEffect(
-          plan,
-          (sustainableMonthlySpend ?? 0) - (sustainableMonthlySpendWithoutFloor ?? 0),
+          plan.floorMonthly,
+          sustainableMonthlySpend,
+          sustainableMonthlySpendWithoutFloor,
         )}
       </AppText>
       {Boolean(plan.floorMonthly) && (

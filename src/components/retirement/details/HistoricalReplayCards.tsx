@@ -6,6 +6,7 @@ import { formatDollars } from '@/lib/money/formatMoney';
 import type { HistoricalRun } from '@/lib/retirement/analysis/historicalReplay';
 import { countWorkingYears } from '@/lib/retirement/engine/schedule';
 import { getCurrentAge } from '@/lib/retirement/planFigures';
+import { describeHistoryGap } from '@/lib/retirement/resultText';
 import { formatSuccessRate } from '@/lib/retirement/successDisplay';
 
 import { ChartLegend } from '../../charts/ChartLegend';
@@ -51,19 +52,21 @@ export function HistoricalReplayCards({
           title="If you had retired in…"
           caption="Savings by age in today’s dollars, with the real markets that followed"
         />
-        <LineChart
-          height={220}
-          accessibilityLabel={series.map(({ label, value }) => `${label}: ${value}`).join('. ')}
-          xValues={ages}
-          xAxis={AGE_AXIS}
-          yAxis={DOLLAR_AXIS}
-          series={series}
-          getTooltip={(index) => buildDollarTooltip(`Age ${ages[index]}`, series, index)}
-        />
+        {ages.length > 1 && (
+          <LineChart
+            height={220}
+            accessibilityLabel={series.map(({ label, value }) => `${label}: ${value}`).join('. ')}
+            xValues={ages}
+            xAxis={AGE_AXIS}
+            yAxis={DOLLAR_AXIS}
+            series={series}
+            getTooltip={(index) => buildDollarTooltip(`Age ${ages[index]}`, series, index)}
+          />
+        )}
         <ChartLegend items={series} />
         <AppText variant="caption">
-          Your working years, and years after {history.lastDataYear}, use the plan’s own
-          assumptions.
+          {countWorkingYears(plan) > 0 ? 'Your working years and the years' : 'The years'} after{' '}
+          {history.lastDataYear} use the plan’s own assumptions.
         </AppText>
       </Surface>
       <OverviewCard
@@ -72,9 +75,12 @@ export function HistoricalReplayCards({
         caption={`Savings lasted for ${startYears.length - failedStartYears.length} of ${startYears.length} start years, ${startYears[0]} to ${startYears[startYears.length - 1]}`}
       >
         <AppText>
-          The simulation gives <StrongText>{formatSuccessRate(analysis.successRate)}</StrongText>.
-          History usually reads higher: US stocks averaged about 12% a year over this period, while
-          this plan assumes {plan.assumptions.stockMeanPct}%.
+          The simulation gives <StrongText>{formatSuccessRate(analysis.successRate)}</StrongText>.{' '}
+          {describeHistoryGap(
+            history.successRate,
+            analysis.successRate,
+            plan.assumptions.stockMeanPct,
+          )}
         </AppText>
         <AppText variant="caption">
           S&P 500, 10-year Treasury and inflation data: Aswath Damodaran, NYU Stern School of

@@ -4,6 +4,7 @@ import { formatDollars } from '@/lib/money/formatMoney';
 import type { ShortfallResults } from '@/lib/retirement/analysis/shortfall';
 import type { SimulationPlan } from '@/lib/retirement/plan';
 import { formatMonthlyAmount } from '@/lib/retirement/planText';
+import { describeFallbackIncome, describeSuccess } from '@/lib/retirement/resultText';
 import { formatSuccessRate } from '@/lib/retirement/successDisplay';
 
 import { LineChart } from '../../charts/LineChart';
@@ -44,11 +45,7 @@ function ShortfallCards({
           },
         ]}
       >
-        <AppText>
-          {monthlyIncome > 0
-            ? 'Running out of savings doesn’t mean having nothing. Social Security, pensions and other income keep coming.'
-            : 'This plan has no Social Security, pension or other income to fall back on at that age.'}
-        </AppText>
+        <AppText>{describeFallbackIncome(shortfall)}</AppText>
       </OverviewCard>
       <Surface>
         <CardHeader
@@ -85,7 +82,7 @@ export function ShortfallScreen({ savedPlan }: PlanScreenProps): ReactElement {
           <EmptyState
             icon="checkmark-circle-outline"
             title="They never do"
-            message={`Your savings last to age ${plan.endAge} in all 10,000 scenarios.`}
+            message={describeSuccess(1, plan.endAge)}
           />
         )
       }

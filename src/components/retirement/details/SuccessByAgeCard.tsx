@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '@/constants/layout';
 import { useApplyPlanChanges } from '@/hooks/retirement/useApplyPlanChanges';
 import { useJobResults } from '@/hooks/retirement/useJobResults';
+import type { AgeChoice } from '@/lib/retirement/ageChoices';
 import { formatSuccessRate } from '@/lib/retirement/successDisplay';
 
-import { BarChart } from '../../charts/BarChart';
 import { CardHeader } from '../../ui/CardHeader';
 import { Column } from '../../ui/Column';
 import { Divider } from '../../ui/Divider';
@@ -16,37 +16,26 @@ import { Surface } from '../../ui/Surface';
 import { AGE_AXIS } from '../chartPresets';
 import { JobErrorBanner } from '../JobErrorBanner';
 import type { AnalysisProps } from '../PlanRoute';
-import { useRateLabels } from '../useRateLabels';
+import { SuccessBarChart } from '../SuccessBarChart';
 import { ChangeCell } from './ChangeCell';
-
-interface SuccessByAgeCardProps extends AnalysisProps {
-  field: 'retireAge' | 'ssClaimAge';
-  /** Consecutive ages. */
-  ages: number[];
-  title: string;
-  caption: string;
-  verb: string;
-}
 
 /** One bar per age, each from a full pass. Selecting a bar offers to apply its age. */
 export function SuccessByAgeCard({
   savedPlan: { record, plan },
   analysis,
-  field,
-  ages,
-  title,
-  caption,
-  verb,
-}: SuccessByAgeCardProps): ReactElement {
+  choice,
+}: AnalysisProps & { choice: AgeChoice }): ReactElement {
+  const { title, caption, ages, plannedAge, describeAge, getChanges } = choice;
   const jobs = useJobResults(
     'successRate',
-    ages.map((age) => ({ plan: { ...plan, [field]: age } })),
+    ages.map((age) => ({ plan: { ...plan, ...getChanges(age) } })),
   );
   const applyChanges = useApplyPlanChanges(record);
-  const plannedAge = Math.max(ages[0], plan[field]);
   const [selectedAge, setSelectedAge] = useState(plannedAge);
   const selectedIndex = ages.indexOf(selectedAge);
-  const barLabels = useRateLabels(jobs.results);
+  const rateTexts = jobs.results.map((rate) =>
+    rate === undefined ? 'calculating' : formatSuccessRate(rate),
+  );
 
   function selectAge(age: number): void {
     if (ages.includes(age)) setSelectedAge(age);
@@ -57,20 +46,17 @@ export function SuccessByAgeCard({
       <Column gap="md" aria-busy={jobs.results.includes(undefined)} style={styles.chart}>
         <CardHeader title={title} caption={caption} />
         <JobErrorBanner status={jobs} />
-        <BarChart
+        <SuccessBarChart
           height={170}
-          accessibilityLabel={`${title}: ${ages.map((age, index) => `${age}, ${barLabels[index]}`).join('; ')}`}
+          accessibilityLabel={`${title}: ${ages.map((age, index) => `${age}, ${rateTexts[index]}`).join('; ')}`}
           xValues={ages}
           xAxis={{ ...AGE_AXIS, ticks: ages }}
-          series={[
-            { color: 'borderStrong', values: jobs.results.map((successRate) => successRate ?? 0) },
-          ]}
-          barLabels={barLabels}
+          successRates={jobs.results}
           highlightedBar={{ index: selectedIndex, color: 'info' }}
           renderOverlay={({ xScale }) => (
             <HorizontalDragArea
-              label={`${verb} at age`}
-              valueText={String(selectedAge)}
+              label={title}
+              valueText={describeAge(selectedAge)}
               onDrag={(x) => selectAge(Math.round(xScale.invert(x)))}
               onStep={(direction) => selectAge(selectedAge + direction)}
               style={StyleSheet.absoluteFill}
@@ -81,15 +67,15 @@ export function SuccessByAgeCard({
       <Divider />
       {selectedAge === plannedAge ? (
         <ListCell
-          title={`Your plan: ${verb.toLowerCase()} at ${plan[field]}`}
+          title={`${describeAge(plannedAge)}, as planned`}
           subtitle={`${formatSuccessRate(analysis.successRate)} success. Tap a bar to try another age.`}
         />
       ) : (
         <ChangeCell
-          title={`${verb} at ${selectedAge}`}
+          title={describeAge(selectedAge)}
           currentRate={analysis.successRate}
           changedRate={jobs.results[selectedIndex]}
-          onApply={() => void applyChanges({ [field]: selectedAge })}
+          onApply={() => void applyChanges(getChanges(selectedAge))}
         />
       )}
     </Surface>

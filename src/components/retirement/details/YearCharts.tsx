@@ -91,7 +91,7 @@ export function YearCharts({ rows }: { rows: YearRow[] }): ReactElement {
       />
       <StackedYearsCard
         title="Tax each year"
-        emptyMessage="You owe no tax in this scenario."
+        emptyMessage="No tax on benefits or withdrawals in this scenario."
         measures={TAX_KINDS}
         rows={rows}
       />

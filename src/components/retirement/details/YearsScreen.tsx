@@ -24,9 +24,9 @@ const SCENARIO_LABELS: Record<OutcomePercentile, string> = {
 };
 
 const SCENARIO_RANKS: Record<OutcomePercentile, string> = {
-  p10: '9 in 10 turn out better',
-  p50: 'Half turn out better and half worse',
-  p90: 'Only 1 in 10 turns out better',
+  p10: 'At most 1 in 10 turns out worse',
+  p50: 'It ranks right in the middle',
+  p90: 'At most 1 in 10 turns out better',
 };
 
 function describeEnding({ isFunded, age, endBalance }: YearRow): string {

@@ -31,20 +31,28 @@ test('counts the historical start years in which savings lasted', async () => {
 });
 
 test.each([
-  ['Retire', 66],
-  ['Claim', 68],
-])('gives the promised rate after "%s at %d"', async (verb, age) => {
-  await renderWithPlans('/plans/plan-1/timing', [{ ssMonthlyAtFRA: 1_000, monthlySpend: 5_000 }]);
-  fireEvent(screen.getByLabelText(`${verb} at age`), 'accessibilityAction', {
+  ['Retire at 66', 'Success by retirement age'],
+  ['Claim at 68', 'Success by Social Security age'],
+  ['Spouse claims at 68', 'Success by spouse’s claiming age'],
+])('gives the promised rate after "%s"', async (change, chartLabel) => {
+  await renderWithPlans('/plans/plan-1/timing', [
+    {
+      filingStatus: 'marriedJoint',
+      spouse: { birthYear: 1968, ssClaimAge: 67, ssMonthlyAtFRA: 800 },
+      ssMonthlyAtFRA: 1_000,
+      monthlySpend: 6_000,
+    },
+  ]);
+  fireEvent(screen.getByLabelText(chartLabel), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
   const [promisedRate] = listPromisedRates();
-  await pressControl(`Apply: ${verb} at ${age}`);
+  await pressControl(`Apply: ${change}`);
   await flushUpdates();
 
   expect(
     screen.getAllByText(`${promisedRate} success. Tap a bar to try another age.`),
-  ).toHaveLength(2);
+  ).toHaveLength(3);
 });
 
 test('cancels the jobs of a screen when it closes', async () => {

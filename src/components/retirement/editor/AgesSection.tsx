@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { getCurrentAge } from '@/lib/retirement/planFigures';
+import { getCurrentAge, hasRetired } from '@/lib/retirement/planFigures';
 
 import { GridRow } from '../../ui/GridRow';
 import { NumberInput } from '../../ui/NumberInput';
@@ -24,6 +24,6 @@ export const AGES_SECTION: PlanSection = {
   fieldNames: ['birthYear', 'retireAge', 'endAge'],
   isEssential: true,
   formatSummary: (plan) =>
-    `${getCurrentAge(plan)} now · retire at ${plan.retireAge} · plan to ${plan.endAge}`,
+    `${getCurrentAge(plan)} now · ${hasRetired(plan) ? 'retired' : 'retire'} at ${plan.retireAge} · plan to ${plan.endAge}`,
   Fields: AgeFields,
 };

@@ -50,7 +50,7 @@ export function BenefitFields({
   const estimateHint =
     typeof value === 'number' && value > 0
       ? `Claiming at ${age} pays ${formatDollars(value * calculateBenefitFactor(knownBirthYear, age))} a month.`
-      : 'It’s on the Social Security statement at ssa.gov.';
+      : 'It’s on the statement at ssa.gov. If unsure, the average retiree gets about $2,000.';
 
   return (
     <Column gap="sm">

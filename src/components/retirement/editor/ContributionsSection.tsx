@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { formatDollars } from '@/lib/money/formatMoney';
+import { countWorkingYears } from '@/lib/retirement/engine/schedule';
 
 import { DollarInput } from '../../ui/DollarInput';
 import { GridRow } from '../../ui/GridRow';
@@ -29,13 +30,6 @@ function ContributionFields({ form }: SectionFieldsProps): ReactElement {
           {...form.bindField('savingsAllocationPct.taxable')}
         />
       </GridRow>
-      <DollarInput
-        label="Taxable pay while working"
-        placeholder="0"
-        suffix="/yr"
-        hint="Benefits, pensions and conversions before you retire are taxed on top of this pay. Any income left over is saved."
-        {...form.bindField('annualWages')}
-      />
     </>
   );
 }
@@ -44,9 +38,12 @@ export const CONTRIBUTIONS_SECTION: PlanSection = {
   title: 'Contributions',
   icon: 'add-circle-outline',
   help: 'What you add each year until you retire, including any employer match.',
-  fieldNames: ['annualSavings', 'savingsAllocationPct', 'annualWages'],
+  fieldNames: ['annualSavings', 'savingsAllocationPct'],
+  summaryFieldNames: ['birthYear', 'retireAge'],
   isEssential: true,
-  formatSummary: ({ annualSavings }) =>
-    annualSavings > 0 ? `${formatDollars(annualSavings)} a year` : '',
+  formatSummary(plan) {
+    if (plan.annualSavings === 0) return '';
+    return `${formatDollars(plan.annualSavings)} a year${countWorkingYears(plan) === 0 ? ', if you work again' : ''}`;
+  },
   Fields: ContributionFields,
 };

@@ -11,6 +11,7 @@ import { Row } from '../../ui/Row';
 import { useIsNarrowScreen } from '../../ui/useIsNarrowScreen';
 import { SuccessRing } from '../SuccessRing';
 import type { SectionFieldsProps } from './planSection';
+import { SECTION_GROUPS } from './planSections';
 
 export function EditorFooter({
   form,
@@ -18,6 +19,9 @@ export function EditorFooter({
 }: SectionFieldsProps & { onRun: () => void }): ReactElement {
   const estimate = useDebouncedSuccessRate(form.validPlan, ESTIMATE_PATH_COUNT);
   const isNarrow = useIsNarrowScreen();
+  const invalidSection = SECTION_GROUPS.flat().find(({ fieldNames }) =>
+    fieldNames.some((fieldName) => form.invalidFieldNames.has(fieldName)),
+  );
   const pendingTitle = form.validPlan ? 'Estimating…' : 'No estimate yet';
   return (
     <Row gap="md">
@@ -27,7 +31,7 @@ export function EditorFooter({
           {estimate === undefined ? pendingTitle : getVerdict(estimate).label}
         </AppText>
         <AppText variant="caption">
-          {form.validPlan ? 'Live estimate' : 'Answers are missing'}
+          {invalidSection ? `Check ${invalidSection.title}` : 'Live estimate'}
         </AppText>
       </Column>
       <ActionButton

@@ -20,9 +20,11 @@ export function EditorSection({
   isOpen,
   onToggle,
 }: EditorSectionProps): ReactElement {
-  const { title, icon, help, fieldNames, Fields } = section;
+  const { title, icon, help, fieldNames, summaryFieldNames = [], Fields } = section;
   const hasError = fieldNames.some((fieldName) => fieldName in form.errors);
-  const isComplete = fieldNames.every((fieldName) => !form.invalidFieldNames.has(fieldName));
+  const isComplete = [...fieldNames, ...summaryFieldNames].every(
+    (fieldName) => !form.invalidFieldNames.has(fieldName),
+  );
   const summary = isComplete
     ? section.formatSummary(form.uncheckedPlan) || 'None added'
     : 'Needs your answer';

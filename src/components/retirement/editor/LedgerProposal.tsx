@@ -16,7 +16,10 @@ import { ValueRow } from '../../ui/ValueRow';
 import type { SectionFieldsProps } from './planSection';
 
 /** Proposes spending, floor and balances from the ledger. Renders nothing without ledger data. */
-export function LedgerProposal({ form }: SectionFieldsProps): ReactElement | null {
+export function LedgerProposal({
+  form,
+  onApply,
+}: SectionFieldsProps & { onApply: () => void }): ReactElement | null {
   const figures = useLedgerFigures();
   const [isOpen, setIsOpen] = useState(false);
   if (!figures?.spending && !figures?.balances) return null;
@@ -29,6 +32,7 @@ export function LedgerProposal({ form }: SectionFieldsProps): ReactElement | nul
     }
     if (balances) form.setValue('balances', balances);
     setIsOpen(false);
+    onApply();
   }
 
   return (

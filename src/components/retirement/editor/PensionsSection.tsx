@@ -33,7 +33,7 @@ function PensionSheet({ item, ...sheetProps }: RowSheetProps<Pension>): ReactEle
 export const PENSIONS_SECTION: PlanSection = {
   title: 'Pensions',
   icon: 'briefcase-outline',
-  help: 'Pensions and annuities that pay for life, before tax.',
+  help: 'Pensions and annuities that pay for life, before tax. For a spouse’s, enter your own age when it starts.',
   fieldNames: ['pensions'],
   formatSummary: ({ pensions }) =>
     pensions.length > 0 ? `${formatDollars(sum(pensions, ({ monthly }) => monthly))} a month` : '',

@@ -194,3 +194,9 @@ describe('when the write fails', () => {
     expect(screen.getByLabelText('Monthly spending')).toHaveDisplayValue('4,000');
   });
 });
+
+test('names the first section that the estimate is waiting for', async () => {
+  await startNewPlan({ 'Retire at': '60' });
+
+  expect(screen.getByText('Check Health insurance')).toBeOnTheScreen();
+});

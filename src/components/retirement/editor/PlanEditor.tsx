@@ -19,23 +19,33 @@ import { EditorSection } from './EditorSection';
 import { LedgerProposal } from './LedgerProposal';
 import type { PlanSection } from './planSection';
 import { SECTION_GROUPS } from './planSections';
+import { SAVINGS_SECTION } from './SavingsSection';
+import { SPENDING_SECTION } from './SpendingSection';
 
 const SECTIONS = SECTION_GROUPS.flat();
+
+interface PlanEditorProps {
+  initialDraft: PlanDraft;
+  isNew?: boolean;
+  /** The field whose section is expanded and in view at first. */
+  initialFieldName?: string;
+}
 
 export function PlanEditor({
   initialDraft,
   isNew = false,
-}: {
-  initialDraft: PlanDraft;
-  isNew?: boolean;
-}): ReactElement {
+  initialFieldName,
+}: PlanEditorProps): ReactElement {
   const [openedPlan] = useState(initialDraft);
   const form = usePlanForm(openedPlan);
   const saveRecord = useGuardedWrite(saveEditedPlan);
   const scrollRef = useRef<ScreenScrollRef>(null);
   const groupOffsetsRef = useRef<number[]>([]);
+  const initialSection = SECTIONS.find(({ fieldNames }) =>
+    fieldNames.some((fieldName) => fieldName === initialFieldName),
+  );
   const [openSections, setOpenSections] = useState(
-    SECTIONS.filter(({ isEssential }) => isNew && isEssential),
+    SECTIONS.filter((section) => (isNew ? section.isEssential : section === initialSection)),
   );
   const [isSaved, setIsSaved] = useState(false);
 
@@ -50,6 +60,13 @@ export function PlanEditor({
         ? openSections.filter((other) => other !== section)
         : [...openSections, section],
     );
+  }
+
+  function recordGroupOffset(groupIndex: number, y: number): void {
+    const isFirstLayout = !(groupIndex in groupOffsetsRef.current);
+    groupOffsetsRef.current[groupIndex] = y;
+    if (isFirstLayout && initialSection && SECTION_GROUPS[groupIndex].includes(initialSection))
+      scrollRef.current?.scrollTo({ y });
   }
 
   function revealErrors(errors: PlanForm['errors']): void {
@@ -86,13 +103,14 @@ export function PlanEditor({
       }
       scrollRef={scrollRef}
     >
-      <LedgerProposal form={form} />
+      <LedgerProposal
+        form={form}
+        onApply={() => setOpenSections([...openSections, SAVINGS_SECTION, SPENDING_SECTION])}
+      />
       {SECTION_GROUPS.map((group, groupIndex) => (
         <View
           key={groupIndex}
-          onLayout={(event) => {
-            groupOffsetsRef.current[groupIndex] = event.nativeEvent.layout.y;
-          }}
+          onLayout={(event) => recordGroupOffset(groupIndex, event.nativeEvent.layout.y)}
         >
           <CellGroup>
             {group

@@ -54,7 +54,8 @@ export const RISK_MIX_SECTION: PlanSection = {
   title: 'Risk mix',
   icon: 'options-outline',
   help: 'More stocks grow faster on average, and fall further in bad years.',
-  fieldNames: ['stockPct', 'assumptions'],
+  fieldNames: ['stockPct'],
+  summaryFieldNames: ['assumptions'],
   formatSummary: (plan) =>
     `${getProfileName(plan.stockPct)} · ${formatPercent(calculateMeanReturn(plan), 1)} average return`,
   Fields: RiskMixFields,

@@ -34,12 +34,13 @@ export const SOCIAL_SECURITY_SECTION: PlanSection = {
   title: 'Social Security',
   icon: 'ribbon-outline',
   help: 'Claiming later pays more each month. For a couple, any spousal benefit is added for you.',
-  fieldNames: ['ssClaimAge', 'ssMonthlyAtFRA', 'spouse', 'birthYear'],
+  fieldNames: ['ssClaimAge', 'ssMonthlyAtFRA', 'spouse'],
+  summaryFieldNames: ['birthYear'],
   isEssential: true,
   formatSummary(plan) {
     const monthlyBenefit = calculateMonthlyBenefit(plan);
     return monthlyBenefit > 0
-      ? `Claim at ${plan.ssClaimAge} · ${formatDollars(monthlyBenefit)} a month`
+      ? `From ${plan.ssClaimAge} · ${formatDollars(monthlyBenefit)} a month${plan.spouse ? ' for both' : ''}`
       : '';
   },
   Fields: SocialSecurityFields,

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { DollarInput } from '@/components/ui/DollarInput';
 import { EARLY_WITHDRAWAL_PENALTY, RMD_START_AGES } from '@/lib/tax/retirementAccountRules';
 
 import { GridRow } from '../../ui/GridRow';
@@ -18,6 +19,13 @@ function TaxFields({ form }: SectionFieldsProps): ReactElement {
         <NumberInput label="State income tax" suffix="%" {...form.bindField('stateTaxPct')} />
         <NumberInput label="Yearly fees" suffix="%" {...form.bindField('annualFeePct')} />
       </GridRow>
+      <DollarInput
+        label="Taxable pay while working"
+        placeholder="0"
+        suffix="/yr"
+        hint="Benefits, pensions and conversions before you retire are taxed on top of this pay. Any income left over is saved."
+        {...form.bindField('annualWages')}
+      />
       <SwitchField
         label="Rule of 55"
         hint={
@@ -43,7 +51,7 @@ export const TAXES_SECTION: PlanSection = {
   title: 'Taxes and fees',
   icon: 'receipt-outline',
   help: 'Federal tax is worked out for every year. Add your state’s rate, and what funds and advisers charge.',
-  fieldNames: ['stateTaxPct', 'annualFeePct', 'separatedAt55', 'rmdStartAge'],
+  fieldNames: ['stateTaxPct', 'annualFeePct', 'annualWages', 'separatedAt55', 'rmdStartAge'],
   formatSummary: ({ stateTaxPct, annualFeePct }) =>
     `${stateTaxPct}% state tax · ${annualFeePct}% fees`,
   Fields: TaxFields,

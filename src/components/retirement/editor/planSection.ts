@@ -17,10 +17,12 @@ export interface PlanSection {
   help: string;
   /** The fields whose errors open this section. */
   fieldNames: (keyof RetirementPlan)[];
+  /** Fields of other sections that the summary reads. */
+  summaryFieldNames?: (keyof RetirementPlan)[];
   /** Open from the start in a new plan. */
   isEssential?: boolean;
   isVisible?: (draft: PlanDraft) => boolean;
-  /** Reads only `fieldNames`, which are valid. An empty string means that nothing is set. */
+  /** Called only when the listed fields are valid. An empty string means that nothing is set. */
   formatSummary: (plan: SimulationPlan) => string;
   Fields: ComponentType<SectionFieldsProps>;
 }

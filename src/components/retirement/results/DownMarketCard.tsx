@@ -1,17 +1,18 @@
 import type { ReactElement } from 'react';
 
 import { TONE_TOKENS } from '@/constants/colors';
-import type { PartialAnalysis } from '@/lib/retirement/runAnalysis';
+import { hasRetired } from '@/lib/retirement/planFigures';
+import { describeEarlyYears } from '@/lib/retirement/resultText';
 import { formatSuccessRate, getVerdict } from '@/lib/retirement/successDisplay';
 
-import { BarChart } from '../../charts/BarChart';
 import type { ChartAxis } from '../../charts/chartLayout';
 import { AppText } from '../../ui/AppText';
 import { CardHeader } from '../../ui/CardHeader';
 import { PillButton } from '../../ui/PillButton';
 import { StrongText } from '../../ui/StrongText';
 import { Surface } from '../../ui/Surface';
-import { useRateLabels } from '../useRateLabels';
+import type { AnalysisProps } from '../PlanRoute';
+import { SuccessBarChart } from '../SuccessBarChart';
 
 const DECILE_LABELS: Record<number, string> = {
   0: 'Worst 10%',
@@ -24,22 +25,19 @@ const DECILE_AXIS: ChartAxis = {
 };
 
 export function DownMarketCard({
+  savedPlan: { plan },
   analysis,
   onOpenDetails,
-}: {
-  analysis: PartialAnalysis;
-  onOpenDetails?: () => void;
-}): ReactElement {
+}: AnalysisProps & { onOpenDetails?: () => void }): ReactElement {
   const successRates = analysis.downMarket.decileSuccessRates;
-  const barLabels = useRateLabels(successRates);
   const overallText = formatSuccessRate(analysis.successRate);
   const worstText = formatSuccessRate(successRates[0]);
 
   return (
     <Surface>
       <CardHeader
-        title="Retiring into a down market"
-        caption="Success by your first 5 years’ returns"
+        title={hasRetired(plan) ? 'If markets fall now' : 'Retiring into a down market'}
+        caption="Success by how the markets start"
         trailing={
           onOpenDetails && (
             <PillButton
@@ -50,17 +48,16 @@ export function DownMarketCard({
           )
         }
       />
-      <BarChart
+      <SuccessBarChart
         height={160}
         accessibilityLabel={`Success from the worst start to the best: ${successRates.map(formatSuccessRate).join(', ')}`}
         xValues={[...successRates.keys()]}
         xAxis={DECILE_AXIS}
-        series={[{ color: 'borderStrong', values: successRates }]}
-        barLabels={barLabels}
+        successRates={successRates}
         highlightedBar={{ index: 0, color: TONE_TOKENS[getVerdict(successRates[0]).tone].fill }}
       />
       <AppText>
-        If your first five years are among the worst tenth, success{' '}
+        If returns in {describeEarlyYears(plan)} are among the worst tenth, success{' '}
         {worstText === overallText ? (
           <>
             stays at <StrongText>{worstText}</StrongText>

@@ -12,18 +12,19 @@ import { useIsNarrowScreen } from '../../ui/useIsNarrowScreen';
 import type { PlanScreenProps } from '../PlanRoute';
 import { describeFix, needsWagesForFix } from './describeFix';
 
+function describeFixChoice(fixes: Fix[]): string | undefined {
+  if (fixes.every(({ value }) => value === null)) return 'Try several together';
+  return fixes.every(({ value }) => value !== null) ? 'Any one is enough' : undefined;
+}
+
 export function FixList({
   savedPlan: { record, plan },
   fixes,
 }: PlanScreenProps & { fixes: Fix[] }): ReactElement {
   const applyChanges = useApplyPlanChanges(record);
   const isNarrow = useIsNarrowScreen();
-  const hasSolution = fixes.some(({ value }) => value !== null);
   return (
-    <ListSection
-      title="Ways to reach 80%"
-      caption={hasSolution ? 'Any one is enough' : 'Try several together'}
-    >
+    <ListSection title="Ways to reach 80%" caption={describeFixChoice(fixes)}>
       {fixes.map((fix) => {
         const { field, value, successRate } = fix;
         const { title, detail, ...description } = describeFix(plan, fix);
@@ -40,7 +41,7 @@ export function FixList({
                 {detail} ·{' '}
                 <StrongText color="positive">{formatSuccessRate(successRate)} success</StrongText>
                 {needsWagesForFix(plan, fix) &&
-                  '. Add your pay under Contributions first: it raises the tax in those years.'}
+                  '. Add your pay under Taxes and fees first: it raises the tax in those years.'}
               </>
             }
             trailing={

@@ -24,7 +24,7 @@ function TypicalSpendingChart({ savedPlan: { plan }, analysis }: AnalysisProps):
   if (!rows) return job.hasError ? <JobErrorBanner status={job} /> : <Skeleton height={96} />;
 
   const cutYearCount = rows.filter(({ isSpendingCut }) => isSpendingCut).length;
-  const takeaway = `In a typical scenario, it applies in ${cutYearCount} of ${formatCount(rows.length, 'year')}.`;
+  const takeaway = `In the one scenario shown, it applies in ${cutYearCount} of ${formatCount(rows.length, 'year')}. The figures below cover all 10,000.`;
   return (
     <>
       <BarChart

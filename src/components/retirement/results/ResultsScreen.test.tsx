@@ -74,3 +74,10 @@ test('gives the success rate of the handle after "Use this amount"', async () =>
 
   expect(promisedText).toContain(`, ${readSuccessPercent()}% success`);
 });
+
+test('opens the editor at Social Security for a plan without a benefit', async () => {
+  await renderResults();
+  await pressControl('Add your benefit');
+
+  expect(screen.getByLabelText('Your benefit at full retirement age')).toBeOnTheScreen();
+});

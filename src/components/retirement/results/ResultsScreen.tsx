@@ -9,6 +9,7 @@ import { AppText } from '../../ui/AppText';
 import { Screen, type ScreenScrollRef } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { Skeleton } from '../../ui/Skeleton';
+import { MissingBenefitNotice } from '../MissingBenefitNotice';
 import { MissingCostNotices } from '../MissingCostNotices';
 import type { PlanScreenProps } from '../PlanRoute';
 import { StaleBalancesNotice } from '../StaleBalancesNotice';
@@ -77,6 +78,7 @@ export function ResultsScreen({ savedPlan }: PlanScreenProps): ReactElement {
             onPress={() => openPlanDetail(record.id, 'spending')}
           />
           <StaleBalancesNotice savedPlan={savedPlan} />
+          <MissingBenefitNotice savedPlan={savedPlan} />
           <MissingCostNotices plan={plan} />
           <BalanceChartCard savedPlan={savedPlan} analysis={analysis} />
           {fixes.length > 0 && (
@@ -86,6 +88,7 @@ export function ResultsScreen({ savedPlan }: PlanScreenProps): ReactElement {
           )}
           {status === 'finished' && <WhatIfCard savedPlan={savedPlan} analysis={analysis} />}
           <DownMarketCard
+            savedPlan={savedPlan}
             analysis={analysis}
             onOpenDetails={() => openPlanDetail(record.id, 'down-market')}
           />

@@ -47,9 +47,11 @@ export function RunStatus({
       return (
         <Banner
           tone="warning"
-          title={savedPlan.lastResult ? 'Results are out of date' : 'Run canceled'}
+          title="Run canceled"
           message={
-            savedPlan.lastResult ? 'The plan has changed since it last ran.' : 'Your plan is saved.'
+            savedPlan.lastResult
+              ? 'Your plan is saved, but its last results are out of date.'
+              : 'Your plan is saved.'
           }
           action={{ label: 'Run plan', onPress: state.restartAnalysis }}
         />

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ColorToken } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
+import { createThemedStyles } from '@/hooks/app/useTheme';
 import { useLedgerFigures } from '@/hooks/retirement/useLedgerFigures';
 import { formatDollars } from '@/lib/money/formatMoney';
 import { formatCount } from '@/lib/money/formatNumber';
@@ -85,6 +86,7 @@ export function SustainableSpendingCard({
   analysis,
   onPress,
 }: SustainableSpendingCardProps): ReactElement {
+  const styles = useStyles();
   const actualSpending = useLedgerFigures()?.spending;
   const sustainable = analysis.sustainableMonthlySpend;
   if (sustainable === undefined) return <Skeleton height={150} />;
@@ -98,6 +100,7 @@ export function SustainableSpendingCard({
           caption="at 85% success"
           color={sustainable === null ? 'negative' : 'positive'}
         />
+        <View style={styles.divider} />
         <SpendingFigure
           label="Planned spending"
           amount={plan.monthlySpend}
@@ -121,4 +124,11 @@ export function SustainableSpendingCard({
   );
 }
 
-const styles = StyleSheet.create({ chevron: { position: 'absolute', top: 0, right: -SPACING.xs } });
+const useStyles = createThemedStyles((colors) => ({
+  divider: {
+    width: StyleSheet.hairlineWidth,
+    alignSelf: 'stretch',
+    backgroundColor: colors.border,
+  },
+  chevron: { position: 'absolute', top: 0, right: -SPACING.xs },
+}));

@@ -1,7 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import { getSuccessPercent, getVerdict } from '@/lib/retirement/successDisplay';
+import { describeSuccess } from '@/lib/retirement/resultText';
+import { getVerdict } from '@/lib/retirement/successDisplay';
 
 import { AppText } from '../../ui/AppText';
 import { Column } from '../../ui/Column';
@@ -22,7 +23,7 @@ interface VerdictCardProps {
 export function VerdictCard({ successRate, endAge, fixesLink }: VerdictCardProps): ReactElement {
   const isNarrow = useIsNarrowScreen();
   const verdict = getVerdict(successRate);
-  const sentence = `In ${getSuccessPercent(successRate)} of every 100 scenarios, your savings last to age ${endAge}.`;
+  const sentence = describeSuccess(successRate, endAge);
   useEffect(() => AccessibilityInfo.announceForAccessibility(sentence), [sentence]);
 
   return (

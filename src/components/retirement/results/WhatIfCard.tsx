@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useApplyPlanChanges } from '@/hooks/retirement/useApplyPlanChanges';
 import { useWhatIfSpending } from '@/hooks/retirement/useWhatIfSpending';
 import { formatDollars } from '@/lib/money/formatMoney';
-import { SUSTAINABLE_SUCCESS_RATE } from '@/lib/retirement/analysis/targets';
+import { SUSTAINABLE_SUCCESS_RATE, TARGET_SUCCESS_RATE } from '@/lib/retirement/analysis/targets';
 import { formatSuccessRate } from '@/lib/retirement/successDisplay';
 
 import { ChartDot } from '../../charts/ChartDot';
@@ -17,16 +17,17 @@ import { Divider } from '../../ui/Divider';
 import { Skeleton } from '../../ui/Skeleton';
 import { Stepper } from '../../ui/Stepper';
 import { Surface } from '../../ui/Surface';
-import { DOLLAR_AXIS, RATE_AXIS, TARGET_GUIDE } from '../chartPresets';
+import { DOLLAR_AXIS, RATE_AXIS } from '../chartPresets';
 import { JobErrorBanner } from '../JobErrorBanner';
 import type { AnalysisProps } from '../PlanRoute';
 import { SpendingHandle } from './SpendingHandle';
 import { WhatIfReading } from './WhatIfReading';
 
 const CHART_HEIGHT = 220;
+// The curve falls from left to right, so it passes between these two labels.
 const GUIDES: ChartGuide[] = [
   { value: SUSTAINABLE_SUCCESS_RATE, label: '85% sustainable', color: 'positive' },
-  TARGET_GUIDE,
+  { value: TARGET_SUCCESS_RATE, label: '80% target', color: 'warning', labelSide: 'left' },
 ];
 
 /** The success-by-spending curve. Render it once `sustainableMonthlySpend` is known. */
@@ -38,6 +39,7 @@ export function WhatIfCard({ savedPlan: { record, plan }, analysis }: AnalysisPr
   );
   const applyChanges = useApplyPlanChanges(record);
   const { points, selectedPoint, domain } = whatIf;
+  const isPlanned = selectedPoint?.monthlySpend === plan.monthlySpend;
   const successRates = points.map(({ successRate }) => successRate);
 
   return (
@@ -75,7 +77,7 @@ export function WhatIfCard({ savedPlan: { record, plan }, analysis }: AnalysisPr
                     isBold
                     layout={layout}
                     align="right"
-                    x={planned.x - 6}
+                    x={planned.x - (isPlanned ? 18 : 6)}
                     y={Math.min(planned.y + 14, layout.plot.bottom - 10)}
                     color="textSecondary"
                   >
@@ -107,7 +109,7 @@ export function WhatIfCard({ savedPlan: { record, plan }, analysis }: AnalysisPr
           <ActionButton
             variant="secondary"
             label="Use this amount"
-            isDisabled={selectedPoint.monthlySpend === plan.monthlySpend}
+            isDisabled={isPlanned}
             onPress={() => void applyChanges({ monthlySpend: selectedPoint.monthlySpend })}
           />
         </Column>

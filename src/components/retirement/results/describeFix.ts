@@ -2,7 +2,7 @@ import { formatDollars } from '@/lib/money/formatMoney';
 import { formatCount } from '@/lib/money/formatNumber';
 import type { Fix } from '@/lib/retirement/analysis/fixes';
 import type { SimulationPlan } from '@/lib/retirement/plan';
-import { getCurrentAge, hasTaxWhileWorking } from '@/lib/retirement/planFigures';
+import { getCurrentAge, hasRetired, hasTaxWhileWorking } from '@/lib/retirement/planFigures';
 import { formatMonthlyAmount } from '@/lib/retirement/planText';
 
 import type { IconName } from '../../ui/Icon';
@@ -19,14 +19,13 @@ const UNREACHABLE_DETAIL = 'Not enough on its own';
 export function describeFix(plan: SimulationPlan, { field, value }: Fix): FixDescription {
   if (field === 'retireAge') {
     const icon = 'time-outline';
-    const hasRetired = plan.retireAge < getCurrentAge(plan);
     if (value === null)
       return {
         icon,
-        title: hasRetired ? 'Work again' : 'Retire later',
+        title: hasRetired(plan) ? 'Work again' : 'Retire later',
         detail: UNREACHABLE_DETAIL,
       };
-    if (hasRetired)
+    if (hasRetired(plan))
       return {
         icon,
         title: `Work again until ${value}`,
