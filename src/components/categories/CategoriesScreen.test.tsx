@@ -21,7 +21,7 @@ test('moves the transactions of a deleted category to the chosen one', async () 
 
   await pressControl('Fuel');
   await pressControl('Delete category');
-  await pressControl(/^Move its transactions to/);
+  await pressControl(/^Move everything to/);
   await pressControl('Transportation', 'radio');
   await pressControl('Delete');
 

@@ -34,16 +34,19 @@ export function DeleteCategorySheet({
       <QueryView query={countQuery} skeletonHeight={88}>
         {(count) => (
           <>
-            <AppText>{`It has ${formatCount(count, 'transaction')}. Deleting it also takes it out of your budgets.`}</AppText>
-            {count > 0 && (
-              <CategoryField
-                label="Move its transactions to"
-                placeholder={UNCATEGORIZED_LABEL}
-                excludedIds={[category.id]}
-                value={replacementId}
-                onChange={setReplacementId}
-              />
-            )}
+            <AppText>{`It has ${formatCount(count, 'transaction')}.`}</AppText>
+            <CategoryField
+              label="Move everything to"
+              placeholder={UNCATEGORIZED_LABEL}
+              hint={
+                replacementId === null
+                  ? 'Without a category to move to, its budget amount is removed.'
+                  : 'Its budget amount, Yearly Bills and merchant rules move too.'
+              }
+              excludedIds={[category.id]}
+              value={replacementId}
+              onChange={setReplacementId}
+            />
             <ActionButton
               variant="destructive"
               label="Delete"

@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import { z } from 'zod';
 
 import { isSpendingGroup, type Category } from '../categories/category';
@@ -26,6 +27,19 @@ export function buildBudget(year: number, lines: BudgetLine[]): Budget {
 
 export function convertToBudgetLine({ category, amountCents }: CategoryTotal): BudgetLine {
   return { categoryId: category.id, monthlyCents: amountCents };
+}
+
+/** Removes the line of `sourceId`, and adds its amount to that of `targetId` unless it is `null`. */
+export function moveBudgetLine(
+  lines: readonly BudgetLine[],
+  sourceId: string,
+  targetId: string | null,
+): BudgetLine[] {
+  const mergedLines = lines.filter(({ categoryId }) => [sourceId, targetId].includes(categoryId));
+  const otherLines = lines.filter((line) => !mergedLines.includes(line));
+  if (targetId === null || mergedLines.length === 0) return otherLines;
+  const monthlyCents = sum(mergedLines, (line) => line.monthlyCents);
+  return [...otherLines, { categoryId: targetId, monthlyCents }];
 }
 
 /**
