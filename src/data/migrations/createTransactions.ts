@@ -27,8 +27,10 @@ export const CREATE_TRANSACTIONS = `
     splits TEXT,
     updatedAt INTEGER NOT NULL,
     changeSequence INTEGER NOT NULL,
+    -- rawPayee usually contains payee, and shorter text is faster to search.
     searchText TEXT AS (lower(
-      payee || ' ' || rawPayee || ' ' || note || ' ' || replace(trim(tags, '[]"'), '","', ' ')
+      iif(instr(lower(rawPayee), lower(payee)), '', payee || ' ') ||
+      rawPayee || ' ' || note || ' ' || replace(trim(tags, '[]"'), '","', ' ')
     )),
     hasNonAsciiText INTEGER AS (length(searchText) < octet_length(searchText))
   ) STRICT;

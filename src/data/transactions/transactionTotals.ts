@@ -27,7 +27,9 @@ export async function listCurrencyTotals(
   for (const { currency } of currencies) {
     const [total] = await reader.queryRows<Omit<CurrencyTotal, 'currency'>>(
       `SELECT
-         count(*) - count(splitTransactionId) + count(DISTINCT splitTransactionId) AS transactionCount,
+         count(*) FILTER (WHERE splitTransactionId IS NULL)
+           + count(DISTINCT splitTransactionId) FILTER (WHERE splitTransactionId IS NOT NULL)
+           AS transactionCount,
          total(amountCents) FILTER (WHERE amountCents > 0) AS inflowCents,
          total(-amountCents) FILTER (WHERE amountCents < 0) AS outflowCents
        FROM (
