@@ -5,6 +5,7 @@ import { openTotalTransactions } from '@/hooks/spending/openTotalTransactions';
 import type { MerchantTrend } from '@/lib/insights/spendingTrend';
 import { formatRoundedCents } from '@/lib/money/formatMoney';
 import type { MonthRange } from '@/lib/spending/monthRange';
+import { NO_PAYEE_LABEL } from '@/lib/transactions/transaction';
 
 import { DataTable } from '../ui/DataTable';
 
@@ -20,16 +21,16 @@ export function MerchantTable({ categoryId, range, merchants }: MerchantTablePro
   return (
     <DataTable
       columnTitles={['Merchant', 'Lately', 'Usual', 'Change']}
-      rows={merchants.map(({ payee, recentCents, usualCents, riseCents }) => ({
-        key: payee,
+      rows={merchants.map(({ payees, recentCents, usualCents, riseCents }) => ({
+        key: payees[0],
         cells: [
-          payee || 'No payee',
+          payees[0] || NO_PAYEE_LABEL,
           formatRoundedCents(recentCents, { currency }),
           formatRoundedCents(usualCents, { currency }),
           formatRoundedCents(riseCents, { currency, showPlusSign: true }),
         ],
         onPress: () =>
-          openTotalTransactions('spending', range, { categoryIds: [categoryId], text: payee }),
+          openTotalTransactions('spending', range, { categoryIds: [categoryId], payees }),
       }))}
     />
   );

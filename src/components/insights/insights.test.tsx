@@ -26,6 +26,22 @@ test('opens the transactions of a merchant behind the rise', async () => {
   expect(screen.getByText('$360.00 out')).toBeVisible();
 });
 
+test.each([
+  ['Uber', 'UBER', 'Uber Eats'],
+  ['Fig, Date & 100%', 'FIG, DATE & 100%', 'Fig'],
+  ['', '', 'Juniper Table'],
+])('the merchant %j lists %j too, but not %j', async (payee, otherSpelling, otherPayee) => {
+  await renderApp('/insights', {
+    seedDatabase: createLedgerSeed([
+      buildPurchase('dining', 500, '2026-03-10', { payee: otherPayee }),
+      buildPurchase('dining', 30_000, '2027-01-10', { payee }),
+      buildPurchase('dining', 6_000, '2027-02-10', { payee: otherSpelling }),
+    ]),
+  });
+  await pressControl(/^Merchant .*Lately \$120/);
+  expect(screen.getByText('$360.00 out')).toBeVisible();
+});
+
 test('opens Holdings Across Accounts in the Money tab', async () => {
   await renderApp('/budget');
   await pressControl('Insights');

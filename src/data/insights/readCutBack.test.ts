@@ -39,7 +39,9 @@ test('lists the merchants that rose, whatever the case of their names', async ()
     buildPurchase('dining', 6_000, '2027-01-10', { payee: 'Juniper Table' }),
     buildPurchase('dining', 6_000, '2027-02-10', { payee: 'JUNIPER TABLE' }),
   ]);
-  expect(categories[0].merchants).toMatchObject([{ payee: 'Juniper Table', riseCents: 3_000 }]);
+  expect(categories[0].merchants).toMatchObject([
+    { payees: ['Juniper Table', 'JUNIPER TABLE'], riseCents: 3_000 },
+  ]);
 });
 
 test('returns null with only 3 full months', async () => {

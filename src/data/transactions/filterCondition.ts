@@ -50,10 +50,10 @@ function formatGlobPattern(term: SearchTerm, formatClass: (variants: string[]) =
 function buildTermCondition(term: SearchTerm): OptionalCondition {
   // Character classes are slow, so the pattern with wildcards rejects most rows first.
   const textCondition = createCondition(
-    'iif(hasNonAsciiText, iif(searchText GLOB ?, searchText GLOB ?, 0), instr(searchText, ?))',
+    '(instr(searchText, ?) OR (hasNonAsciiText AND searchText GLOB ? AND searchText GLOB ?))',
+    term.foldedText,
     formatGlobPattern(term, () => '?'),
     formatGlobPattern(term, (variants) => `[${variants.join('')}]`),
-    term.foldedText,
   );
   if (!term.centsRange) return textCondition;
   return joinConditions('OR', [
@@ -89,6 +89,7 @@ export function buildFilterCondition(filter: ResolvedFilter): SqlCondition {
     ),
     ...parseSearchTerms(text).map(buildTermCondition),
     buildCategoryCondition(categoryIds),
+    filter.payees && compareWithList('payee', filter.payees),
     compareWithValue('kind = ?', filter.kind),
   ]);
   return condition || createCondition('true');

@@ -28,7 +28,8 @@ export interface CategoryTrend extends SpendingTrend {
 }
 
 export interface MerchantTrend extends SpendingTrend {
-  payee: string;
+  /** The spellings of the merchant's name, which differ only in case and accents. */
+  payees: string[];
 }
 
 export function calculateTrend(totals: readonly MonthlyTotal[], range: MonthRange): SpendingTrend {
@@ -55,7 +56,7 @@ export function listMerchantTrends(
   range: MonthRange,
 ): MerchantTrend[] {
   const trends = groups(payeeTotals, ({ detail }) => foldText(detail)).map(([, totals]) => ({
-    payee: totals[0].detail,
+    payees: [...new Set(totals.map(({ detail }) => detail))],
     ...calculateTrend(totals, range),
   }));
   return sort(

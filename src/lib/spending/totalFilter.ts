@@ -2,7 +2,7 @@ import { buildMonthFilter, type TransactionFilter } from '../transactions/transa
 import type { CashFlowKind } from './cashFlow';
 import type { MonthRange } from './monthRange';
 
-export type TotalScope = Pick<TransactionFilter, 'categoryIds' | 'tags' | 'isUntagged' | 'text'>;
+export type TotalScope = Pick<TransactionFilter, 'categoryIds' | 'tags' | 'isUntagged' | 'payees'>;
 
 /** Returns the filter that selects the transactions behind a total of the cash flow. */
 export function buildTotalFilter(

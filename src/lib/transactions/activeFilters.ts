@@ -2,10 +2,11 @@ import { UNCATEGORIZED_LABEL } from '../categories/category';
 import type { CalendarDate } from '../dates/calendarDate';
 import { formatAmountFilter, formatDateFilter, formatNameList } from './filterLabels';
 import { formatTags } from './tags';
+import { NO_PAYEE_LABEL } from './transaction';
 import { UNCATEGORIZED_ID, type LineKind, type TransactionFilter } from './transactionFilter';
 
 type FilterName =
-  'Date' | 'Account' | 'Category' | 'Tag' | 'Amount' | 'Kind' | 'Import' | 'Duplicates';
+  'Payee' | 'Date' | 'Account' | 'Category' | 'Tag' | 'Amount' | 'Kind' | 'Import' | 'Duplicates';
 
 interface ActiveFilter {
   name: FilterName;
@@ -47,13 +48,14 @@ export function listActiveFilters(
   filter: TransactionFilter,
   context: LabelContext,
 ): ActiveFilter[] {
-  const { accountIds = [], categoryIds = [], tags = [], kind } = filter;
+  const { accountIds = [], categoryIds = [], tags = [], payees, kind } = filter;
   const categories = [...context.categories, { id: UNCATEGORIZED_ID, name: UNCATEGORIZED_LABEL }];
   const tagLabel = filter.isUntagged
     ? 'Untagged'
     : formatNameList(tags.map((tag) => formatTags([tag])));
 
   const parts: [FilterName, string | null | undefined | false, TransactionFilter][] = [
+    ['Payee', payees && (payees[0] || NO_PAYEE_LABEL), { payees: undefined }],
     ['Date', formatDateFilter(filter, context.today), { startDate: undefined, endDate: undefined }],
     [
       'Account',

@@ -4,6 +4,8 @@ import { z } from 'zod';
 import { amountCentsSchema, calendarDateSchema, idSchema } from '../records/fieldSchemas';
 import { tagsSchema } from './tags';
 
+export const NO_PAYEE_LABEL = 'No payee';
+
 const splitSchema = z.object({
   amountCents: amountCentsSchema,
   categoryId: idSchema.nullable(),

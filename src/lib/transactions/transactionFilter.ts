@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { getFirstDateOfMonth, getLastDateOfMonth, type CalendarMonth } from '../dates/calendarDate';
 import { calendarDateSchema } from '../records/fieldSchemas';
+import { parseJson } from '../sync/parseJson';
 
 /** In `categoryIds`, selects the lines that have no category and are not transfers. */
 export const UNCATEGORIZED_ID = 'uncategorized';
@@ -30,6 +31,8 @@ function makeOptional<Schema extends z.ZodType>(
 const filterParametersSchema = z.object({
   /** Words that each match the payee, the statement text, the note, a tag or the amount. */
   text: makeOptional(z.string()),
+  /** Exact payees. The route parameter is a JSON array, because a payee can contain a comma. */
+  payees: makeOptional(z.string().transform(parseJson).pipe(z.array(z.string()).min(1))),
   accountIds: makeOptional(listParameterSchema),
   categoryIds: makeOptional(listParameterSchema),
   /** Selects the lines that have any of these tags. */
@@ -59,7 +62,7 @@ function formatFilterParameters(filter: TransactionFilter): Record<string, strin
   return Object.fromEntries(
     Object.entries(filter)
       .filter(([, value]) => value !== undefined && value !== false)
-      .map(([name, value]) => [name, String(value)])
+      .map(([name, value]) => [name, name === 'payees' ? JSON.stringify(value) : String(value)])
       .filter(([, text]) => text.trim() !== ''),
   );
 }
