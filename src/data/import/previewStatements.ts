@@ -16,7 +16,12 @@ import {
   type AssignedStatement,
   type StatementPreview,
 } from '@/lib/import/statementPreview';
-import { createProgressReporter, type ProgressOptions } from '@/lib/statements/progress';
+import {
+  createProgressReporter,
+  splitProgress,
+  type ProgressOptions,
+  type ProgressReporter,
+} from '@/lib/statements/progress';
 import type { Transaction } from '@/lib/transactions/transaction';
 
 import { listAccounts } from '../accounts/listAccounts';
@@ -52,6 +57,7 @@ function listAccountPreviews({ source, earlierPreviews }: PreviewContext): State
 async function findDuplicates(
   context: PreviewContext,
   rows: readonly Transaction[],
+  reportProgress: ProgressReporter,
 ): Promise<Map<string, Transaction>> {
   const { reader, source } = context;
   const accountPreviews = listAccountPreviews(context);
@@ -64,7 +70,7 @@ async function findDuplicates(
   const candidates = (await listDuplicateCandidates(reader, source.account.id, rows))
     .concat(listIncludedTransactions(accountPreviews))
     .filter(({ importBatchId }) => !consecutiveBatchIds.includes(importBatchId));
-  return matchDuplicates(rows, candidates);
+  return matchDuplicates(rows, candidates, reportProgress);
 }
 
 async function findTransferPeers(
@@ -113,11 +119,13 @@ export async function previewStatements(
   for (const source of sources) {
     const context = { reader, source, earlierPreviews: previews };
     const batchId = createId();
-    const rows = await categorizeRows(source, batchId, categorize, (fraction) =>
-      reportProgress((previews.length + fraction * CATEGORIZING_PROGRESS_SHARE) / sources.length),
+    const [reportCategorizing, reportMatching] = splitProgress(
+      (fraction) => reportProgress((previews.length + fraction) / sources.length),
+      CATEGORIZING_PROGRESS_SHARE,
     );
+    const rows = await categorizeRows(source, batchId, categorize, reportCategorizing);
     const transactions = rows.map(({ transaction }) => transaction);
-    const duplicates = await findDuplicates(context, transactions);
+    const duplicates = await findDuplicates(context, transactions, reportMatching);
     const newTransactions = transactions.filter(({ id }) => !duplicates.has(id));
     const transferPeers = await findTransferPeers(context, newTransactions);
     previews.push({

@@ -1,5 +1,6 @@
 import { range } from 'd3-array';
 
+import type { ProgressReporter } from '../statements/progress';
 import { DUPLICATE_WINDOW_DAYS, haveSimilarPayees, listDates } from '../transactions/duplicates';
 import type { Transaction } from '../transactions/transaction';
 import { isAddedByHand } from '../transactions/transactionEdits';
@@ -38,6 +39,7 @@ const PASSES: PairingPass[] = [
 export function matchDuplicates(
   rows: readonly Transaction[],
   accountTransactions: readonly Transaction[],
-): Map<string, Transaction> {
-  return pairTransactions(rows, accountTransactions, PASSES);
+  reportProgress?: ProgressReporter,
+): Promise<Map<string, Transaction>> {
+  return pairTransactions(rows, accountTransactions, PASSES, reportProgress);
 }

@@ -44,7 +44,7 @@ export function proposeTransfers(
   account: Account,
   candidates: readonly Transaction[],
   accounts: readonly Account[],
-): Map<string, Transaction> {
+): Promise<Map<string, Transaction>> {
   const otherAccounts = accounts.filter(
     ({ id, currency }) => id !== account.id && currency === account.currency,
   );

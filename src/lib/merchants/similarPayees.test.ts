@@ -1,4 +1,8 @@
-import { arePayeesSimilar } from './similarPayees';
+import { arePayeesSimilar, createComparablePayee } from './similarPayees';
+
+function compareRawPayees(first, second) {
+  return arePayeesSimilar(createComparablePayee(first), createComparablePayee(second));
+}
 
 test.each([
   ['Tinwhistle Coffee', 'TINWHISTLE COFFEE'],
@@ -10,7 +14,7 @@ test.each([
   ['Check #1042', 'CHECK 001042'],
   ['CHECK', 'CHECK 1042'],
 ])('%j is similar to %j', (firstPayee, secondPayee) => {
-  expect(arePayeesSimilar(firstPayee, secondPayee)).toBe(true);
+  expect(compareRawPayees(firstPayee, secondPayee)).toBe(true);
 });
 
 test.each([
@@ -21,5 +25,5 @@ test.each([
   ['ART', 'ARTISAN BREAD'],
   ['', 'QUILLON FUEL'],
 ])('%j is not similar to %j', (firstPayee, secondPayee) => {
-  expect(arePayeesSimilar(firstPayee, secondPayee)).toBe(false);
+  expect(compareRawPayees(firstPayee, secondPayee)).toBe(false);
 });

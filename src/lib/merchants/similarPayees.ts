@@ -1,5 +1,5 @@
 import { foldText } from '../transactions/foldText';
-import { isGenericWord, parsePayee, type ParsedPayee } from './parsePayee';
+import { isGenericWord, parsePayee } from './parsePayee';
 
 /** A shorter text at the start of another is a coincidence, as `art` is in `artisan`. */
 const MINIMUM_TRUNCATED_LENGTH = 6;
@@ -7,43 +7,61 @@ const MINIMUM_TRUNCATED_LENGTH = 6;
 /** OFX cuts `NAME` here, which can leave only a letter or two after a long bank prefix. */
 const OFX_NAME_LENGTH = 32;
 
-function isCutFrom(rawPayee: string, otherRawPayee: string): boolean {
-  return rawPayee.length === OFX_NAME_LENGTH && otherRawPayee.startsWith(rawPayee);
+/** What `arePayeesSimilar` needs of a raw payee, computed once for any number of comparisons. */
+export interface ComparablePayee {
+  rawPayee: string;
+  /** The words and numbers of `rawPayee`. */
+  rawWords: string[];
+  /** The merchant's name without spaces; empty when the payee names no merchant. */
+  nameLetters: string;
+  /** The words of the merchant's name that are not generic. */
+  nameWords: string[];
+  /** The normalized words, those after the name included. */
+  words: string[];
+  /** `words` without spaces. */
+  letters: string;
 }
 
-function isTruncationOf(payee: ParsedPayee, otherPayee: ParsedPayee): boolean {
-  const letters = payee.pattern.replaceAll(' ', '');
-  return (
-    letters.length >= MINIMUM_TRUNCATED_LENGTH && otherPayee.words.join('').startsWith(letters)
-  );
+export function createComparablePayee(rawPayee: string): ComparablePayee {
+  const { pattern, words } = parsePayee(rawPayee);
+  return {
+    rawPayee,
+    rawWords: foldText(rawPayee).match(/[a-z]+|[1-9]\d*/g) ?? [''],
+    nameLetters: pattern.replaceAll(' ', ''),
+    nameWords: pattern.split(' ').filter((word) => !isGenericWord(word)),
+    words,
+    letters: words.join(''),
+  };
 }
 
-function isContainedIn(payee: ParsedPayee, otherPayee: ParsedPayee): boolean {
+function isCutFrom({ rawPayee }: ComparablePayee, other: ComparablePayee): boolean {
+  return rawPayee.length === OFX_NAME_LENGTH && other.rawPayee.startsWith(rawPayee);
+}
+
+function isContainedIn(
+  { nameLetters, nameWords }: ComparablePayee,
+  other: ComparablePayee,
+): boolean {
   return (
-    isTruncationOf(payee, otherPayee) ||
-    payee.pattern.split(' ').every((word) => isGenericWord(word) || otherPayee.words.includes(word))
+    (nameLetters.length >= MINIMUM_TRUNCATED_LENGTH && other.letters.startsWith(nameLetters)) ||
+    nameWords.every((word) => other.words.includes(word))
   );
 }
 
 /** Compares payees that name no merchant, whose numbers tell `CHECK 1041` from `CHECK 1042`. */
-function haveSameLeadingWords(firstPayee: string, secondPayee: string): boolean {
-  const [shorterWords, longerWords] = [firstPayee, secondPayee]
-    .map((payee): string[] => foldText(payee).match(/[a-z]+|[1-9]\d*/g) ?? [''])
-    .sort((left, right) => left.length - right.length);
-  return shorterWords.every((word, index) => word === longerWords[index]);
+function isWordPrefixOf({ rawWords }: ComparablePayee, other: ComparablePayee): boolean {
+  return rawWords.every((word, index) => word === other.rawWords[index]);
 }
 
 /**
- * Tells whether two raw payees can describe one transaction. They may differ in case,
+ * Tells whether two payees can describe one transaction. They may differ in case,
  * punctuation, prefixes, reference ids, truncation and appended text.
  */
-export function arePayeesSimilar(firstPayee: string, secondPayee: string): boolean {
-  if (firstPayee === secondPayee) return true;
-  if (isCutFrom(firstPayee, secondPayee) || isCutFrom(secondPayee, firstPayee)) return true;
-  const first = parsePayee(firstPayee);
-  const second = parsePayee(secondPayee);
-  if (first.pattern === '' || second.pattern === '') {
-    return haveSameLeadingWords(firstPayee, secondPayee);
+export function arePayeesSimilar(first: ComparablePayee, second: ComparablePayee): boolean {
+  if (first.rawPayee === second.rawPayee) return true;
+  if (isCutFrom(first, second) || isCutFrom(second, first)) return true;
+  if (first.nameLetters === '' || second.nameLetters === '') {
+    return isWordPrefixOf(first, second) || isWordPrefixOf(second, first);
   }
   return isContainedIn(first, second) || isContainedIn(second, first);
 }
