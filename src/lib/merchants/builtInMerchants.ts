@@ -8,7 +8,7 @@ import {
 const PATTERNS_BY_CATEGORY: Record<DefaultCategoryKey, string> = {
   housing: `mortgage, mtg, rent, hoa, apartments, property management, mr cooper, pennymac,
     loancare, newrez, transfer to mortgage`,
-  loans: `auto loan, car loan, student loan, student ln, loan payment, loan pmt, auto finance,
+  loans: `auto loan, car loan, student loan, student ln, loan payment, auto finance,
     navient, nelnet, mohela, aidvantage, sallie mae, toyota financial, honda finance, ford credit,
     gm financial, capital one auto, affirm, transfer to loan`,
   insurance: `insurance, ins prem, geico, state farm, allstate, progressive, liberty mutual,
@@ -75,10 +75,10 @@ const PATTERNS_BY_CATEGORY: Record<DefaultCategoryKey, string> = {
     transfer from savings, transfer to checking, transfer from checking, transfer to sav,
     transfer from sav, transfer to chk, transfer from chk, vanguard buy, fid bkg svc,
     schwab brokerage, robinhood, wealthfront, betterment`,
-  cardPayment: `credit card payment, credit card pmt, credit crd, card autopay, crcardpmt,
-    payment to chase card, payment to crd, amex epayment, american express ach pmt,
-    discover e payment, citi autopay, citi card online, capital one mobile pmt,
-    capital one online pmt, applecard gsbank, barclaycard, cardmember serv, target card srvc`,
+  cardPayment: `credit card payment, credit crd, card autopay, crcardpmt,
+    payment to chase card, payment to crd, amex epayment, american express ach payment,
+    discover e payment, citi autopay, citi card online, capital one mobile payment,
+    capital one online payment, applecard gsbank, barclaycard, cardmember serv, target card srvc`,
 };
 
 export const BUILT_IN_RULES = DEFAULT_CATEGORY_KEYS.flatMap((key) =>

@@ -20,6 +20,8 @@ test.each([
   ["MCDONALD'S F1234", 'category-dining'],
   ['AT&T*BILL PAYMENT', 'category-phone'],
   ['TALLIS CARD AUTOPAY PAYMENT', 'category-cardPayment'],
+  ['CAPITAL ONE MOBILE PYMT', 'category-cardPayment'],
+  ['AMERICAN EXPRESS ACH PMT', 'category-cardPayment'],
   ['PURCHASE INTEREST CHARGE', 'category-fees'],
 ])('puts %j in %s', (rawPayee, expectedCategoryId) => {
   expect(categorizeRow(rawPayee).categoryId).toBe(expectedCategoryId);

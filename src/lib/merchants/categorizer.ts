@@ -23,6 +23,7 @@ interface Categorization {
 export type Categorizer = (input: CategorizerInput) => Categorization;
 
 const CARD_PAYMENT_PATTERN = /\b(?:e?payment|pymt|pmt|autopay|directpay|transfer)\b/i;
+const PAYMENT_ABBREVIATIONS = new Set(['pmt', 'pmts', 'pmnt', 'pymt', 'pymnt']);
 
 /**
  * Returns a function that gives an imported row its payee, category and tags. The longest learned
@@ -48,7 +49,8 @@ export function createCategorizer(
     if (accountType === 'creditCard' && amountCents > 0 && CARD_PAYMENT_PATTERN.test(rawPayee)) {
       return [getDefaultCategoryId('cardPayment')];
     }
-    const categoryIds = matchBuiltInRules(words).map(({ categoryId }) => categoryId);
+    const fullWords = words.map((word) => (PAYMENT_ABBREVIATIONS.has(word) ? 'payment' : word));
+    const categoryIds = matchBuiltInRules(fullWords).map(({ categoryId }) => categoryId);
     // Income comes first, so that `STARBUCKS PAYROLL` is a salary and not a refund.
     const incomeIds = amountCents > 0 ? categoryIds.filter(isIncomeCategory) : [];
     return incomeIds.concat(categoryIds.filter((categoryId) => !isIncomeCategory(categoryId)));

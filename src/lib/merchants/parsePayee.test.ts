@@ -13,6 +13,7 @@ test.each([
   ['CHECKCARD 0412 TINWHISTLE COFFEE SAN DIEGO CA 24692166102', 'Tinwhistle Coffee'],
   ['HALVERN LABS     PAYROLL    PPD ID: 9111111101', 'Halvern Labs Payroll'],
   ['HALVERN LABS DES:PAYROLL ID:77 INDN:A SAMPLE', 'Halvern Labs Payroll'],
+  ['ACH DEPOSIT HALVERN LABS PAYROLL', 'Halvern Labs Payroll'],
   ['AMZN Mktp US*2K4AB1CD0', 'Amazon Mktp US'],
   ['NORVANE ELECTRIC CO', 'Norvane Electric Co'],
   ['7-ELEVEN 32811', '7-Eleven'],

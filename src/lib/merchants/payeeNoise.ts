@@ -7,7 +7,7 @@ const BANK_PREFIXES = [
   '(?:recurring |visa )?(?:debit |check |chk |dbt )?(?:card|crd) (?:purchase(?: with pin| return)?|payment to)',
   '(?:recurring|debit) card payment',
   'point of sale(?: withdrawal| purchase| debit)?',
-  '(?:pos|ach|visa|preauthorized|electronic|external) (?:debit|credit|purchase|withdrawal)',
+  '(?:pos|ach|visa|preauthorized|electronic|external) (?:debit|credit|deposit|purchase|withdrawal)',
   '(?:check ?card|debit card|dbt crd|pos|ach|purchase|apl ?pay|apple pay|sp)',
   '\\d{1,2}/\\d{1,2}(?:/\\d{2,4})?',
   '\\d{4,}',
