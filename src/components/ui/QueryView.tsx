@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import type { QueryResult } from '@/hooks/database/useDatabaseQuery';
@@ -17,9 +18,16 @@ export function QueryView<Data>({
   skeletonHeight,
   children,
 }: QueryViewProps<Data>): ReactNode {
+  const client = useQueryClient();
+
+  /** A screen's other queries usually fail for the same cause, and not all have their own button. */
+  function retryFailedQueries(): void {
+    void client.refetchQueries({ predicate: ({ state }) => state.status === 'error' });
+  }
+
   if (query.isPending) return <Skeleton height={skeletonHeight} />;
   if (query.isError) {
-    const action = { label: 'Try again', onPress: () => void query.refetch() };
+    const action = { label: 'Try again', onPress: retryFailedQueries };
     return <Banner tone="negative" message="This didn’t load." action={action} />;
   }
   return children(query.data);

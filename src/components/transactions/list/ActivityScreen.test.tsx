@@ -38,6 +38,17 @@ test('shows each day with its net total', async () => {
   expect(screen.getByText('−$126.42')).toBeOnTheScreen();
 });
 
+test('loads the list on request after a failed query', async () => {
+  const { database } = await renderActivity();
+  const runQuery = jest.spyOn(database, 'runQuery').mockRejectedValue(new Error('disk I/O error'));
+  await pressControls('Date filter', 'Last month');
+  runQuery.mockRestore();
+
+  await pressControl('Try again');
+
+  expect(screen.getByText('$2,000.00 in')).toBeOnTheScreen();
+});
+
 test('totals the results of a search', async () => {
   await renderActivity();
 
