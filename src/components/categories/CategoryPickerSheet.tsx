@@ -5,6 +5,7 @@ import { CATEGORY_GROUPS, type Category, type CategoryGroup } from '@/lib/catego
 import { includesFoldedText } from '@/lib/transactions/foldText';
 
 import { ActionButton } from '../ui/ActionButton';
+import { AppText } from '../ui/AppText';
 import { Divider } from '../ui/Divider';
 import { GridRow } from '../ui/GridRow';
 import { QueryView } from '../ui/QueryView';
@@ -46,6 +47,23 @@ export function CategoryPickerSheet(props: CategoryPickerSheetProps): ReactEleme
     onSelect(category);
   }
 
+  function renderMatches(categories: Category[]): ReactElement {
+    const matches = categories.filter(
+      ({ id, name, group }) =>
+        groups.includes(group) && !excludedIds.includes(id) && includesFoldedText(name, searchText),
+    );
+    if (matches.length === 0) return <AppText>No category matches. You can add a new one.</AppText>;
+    return (
+      <CategoryChips
+        role="radio"
+        categories={matches}
+        groups={groups}
+        selectedIds={[selectedId]}
+        onPress={selectCategory}
+      />
+    );
+  }
+
   return (
     <>
       <Sheet title="Choose a category" onClose={onClose}>
@@ -55,19 +73,7 @@ export function CategoryPickerSheet(props: CategoryPickerSheetProps): ReactEleme
           value={searchText}
           onChange={setSearchText}
         />
-        <QueryView query={query}>
-          {(categories) => (
-            <CategoryChips
-              role="radio"
-              categories={categories.filter(
-                ({ id, name }) => !excludedIds.includes(id) && includesFoldedText(name, searchText),
-              )}
-              groups={groups}
-              selectedIds={[selectedId]}
-              onPress={selectCategory}
-            />
-          )}
-        </QueryView>
+        <QueryView query={query}>{renderMatches}</QueryView>
         <Divider />
         <GridRow>
           <ActionButton

@@ -24,6 +24,12 @@ async function seedDatabase(writer) {
   ]);
 }
 
+test('offers an import before any account exists', async () => {
+  await renderApp('/');
+  await pressControl('Import a statement');
+  expect(screen).toHavePathname('/import');
+});
+
 test('shows the net worth once the first account is added', async () => {
   await renderApp('/');
   await pressControl('Add account');

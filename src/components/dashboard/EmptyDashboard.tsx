@@ -1,6 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { useOpenImport } from '@/hooks/import/useOpenImport';
+
+import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
 import { CellGroup } from '../ui/CellGroup';
 import { Column } from '../ui/Column';
@@ -13,6 +16,7 @@ import { GrowthIllustration } from './GrowthIllustration';
 import { PlanningTiles } from './PlanningTiles';
 
 export function EmptyDashboard({ onAddAccount }: { onAddAccount: () => void }): ReactElement {
+  const openImport = useOpenImport();
   return (
     <>
       <EmptyState
@@ -20,6 +24,12 @@ export function EmptyDashboard({ onAddAccount }: { onAddAccount: () => void }): 
         title="Start your tally"
         message="Add an account to see your net worth and where your money goes each month."
         action={{ label: 'Add account', icon: 'add', onPress: onAddAccount }}
+      />
+      <ActionButton
+        variant="secondary"
+        icon="download-outline"
+        label="Import a statement"
+        onPress={() => openImport()}
       />
       <Column gap="sm">
         <SectionHeader title="Or start planning" />

@@ -16,7 +16,7 @@ export const amountRangeSchema = z
   .object({ minimumCents: amountBoundSchema, maximumCents: amountBoundSchema })
   .refine(({ minimumCents, maximumCents }) => (minimumCents ?? 0) <= (maximumCents ?? Infinity), {
     path: ['maximumCents'],
-    message: 'Enter at least the first amount.',
+    message: 'This can’t be below “At least”.',
   });
 
 export const dateRangeSchema = z

@@ -46,6 +46,7 @@ export function PreviewRowList(props: PreviewRowListProps): ReactElement {
   const groups = useMemo(() => listRowGroups(preview.rows), [preview.rows]);
   const selectedGroup = groups.find(({ label }) => label === selectedLabel) ?? groups.at(0);
   const rows = selectedGroup?.rows ?? [];
+  const hasFlaggedRows = preview.rows.some((row) => row.duplicateOf || row.transferPeer);
 
   return (
     <FlashList
@@ -73,17 +74,19 @@ export function PreviewRowList(props: PreviewRowListProps): ReactElement {
       ListHeaderComponent={
         <Column gap="md" style={styles.spacedBelow}>
           {props.children}
-          <Row wraps role="radiogroup" aria-label="Rows to show">
-            {groups.map((group) => (
-              <Chip
-                key={group.label}
-                role="radio"
-                label={`${group.label} ${formatNumber(group.rows.length)}`}
-                isSelected={group === selectedGroup}
-                onPress={() => setSelectedLabel(group.label)}
-              />
-            ))}
-          </Row>
+          {hasFlaggedRows && (
+            <Row wraps role="radiogroup" aria-label="Rows to show">
+              {groups.map((group) => (
+                <Chip
+                  key={group.label}
+                  role="radio"
+                  label={`${group.label} ${formatNumber(group.rows.length)}`}
+                  isSelected={group === selectedGroup}
+                  onPress={() => setSelectedLabel(group.label)}
+                />
+              ))}
+            </Row>
+          )}
         </Column>
       }
     />
