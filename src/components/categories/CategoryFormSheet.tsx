@@ -53,7 +53,7 @@ export function CategoryFormSheet({
   });
 
   async function saveValues(values: Category): Promise<WriteResult> {
-    const result = await saveCategory(values);
+    const result = await saveCategory(values, category);
     if (result.isSaved) onSaved?.(values);
     return result;
   }

@@ -51,7 +51,7 @@ export function BillFormSheet({ bill, onDelete, onClose }: BillFormSheetProps): 
       form={form}
       savedMessage={bill ? 'Bill saved' : 'Bill added'}
       deleteAction={bill && { label: 'Delete bill', onPress: () => onDelete(bill) }}
-      onSave={(values) => saveBill({ ...values, id: bill?.id ?? randomUUID() })}
+      onSave={(values) => saveBill({ ...values, id: bill?.id ?? randomUUID() }, bill)}
       onClose={onClose}
     >
       <TextField label="Name" {...form.bindField('name')} />

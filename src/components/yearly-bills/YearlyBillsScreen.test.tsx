@@ -1,10 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { saveRecords } from '@/data/records/writeRecords';
 import { yearlyBillTable } from '@/data/yearly-bills/yearlyBillTable';
 import { buildYearlyBill } from '@test/support/budgetFixtures';
 import { fillField, pressControl, renderApp, selectOption } from '@test/support/renderApp';
-import { readRecords } from '@test/support/testDatabase';
+import { readRecords, seedRecords } from '@test/support/testDatabase';
 
 function renderWithBill() {
   return renderApp('/yearly-bills', {
@@ -30,6 +30,17 @@ test('saves an edited bill in place', async () => {
   await pressControl('Save');
   expect(await readRecords(database, yearlyBillTable)).toEqual([
     buildYearlyBill({ amountCents: 150_000 }),
+  ]);
+});
+
+test('keeps a due month that sync delivered while the form was open', async () => {
+  const { database } = await renderWithBill();
+  await pressControl(/^Car insurance/);
+  await act(() => seedRecords(database, yearlyBillTable, [buildYearlyBill({ dueMonth: 9 })]));
+  await fillField('Amount', '1,500');
+  await pressControl('Save');
+  expect(await readRecords(database, yearlyBillTable)).toMatchObject([
+    { amountCents: 150_000, dueMonth: 9 },
   ]);
 });
 

@@ -1,7 +1,11 @@
 import { TRANSFER_ACCOUNT_TYPES, type Category } from '@/lib/categories/category';
 import type { Transaction } from '@/lib/transactions/transaction';
 import { assignCategory, isAddedByHand } from '@/lib/transactions/transactionEdits';
-import { applyEditForm, type EditFormValues } from '@/lib/transactions/transactionForm';
+import {
+  applyEditForm,
+  getEditFormValues,
+  type EditFormValues,
+} from '@/lib/transactions/transactionForm';
 
 import { listAccounts } from '../accounts/listAccounts';
 import type { SqlReader, SqlWriter } from '../database/database';
@@ -90,9 +94,10 @@ async function listLinkedPeers(
 export async function saveEditForm(
   writer: SqlWriter,
   id: string,
-  values: EditFormValues,
+  changes: Partial<EditFormValues>,
 ): Promise<void> {
   const [transaction] = await listTransactionsByIds(writer, [id]);
+  const values = { ...getEditFormValues(transaction), ...changes };
   const editedTransaction = applyEditForm(transaction, values);
   const { rawPayee, payee, tags, date, amountCents } = editedTransaction;
   const peers = (await listLinkedPeers(writer, [transaction])).map((peer) => ({

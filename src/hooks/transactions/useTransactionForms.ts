@@ -18,9 +18,9 @@ export function useAddTransactions(): (
 
 export function useSaveEditForm(
   transactionId: string,
-): (values: EditFormValues) => Promise<WriteResult> {
-  return useGuardedWrite((writer, values: EditFormValues) =>
-    saveEditForm(writer, transactionId, values),
+): (changes: Partial<EditFormValues>) => Promise<WriteResult> {
+  return useGuardedWrite((writer, changes: Partial<EditFormValues>) =>
+    saveEditForm(writer, transactionId, changes),
   );
 }
 

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { useSaveEditForm } from '@/hooks/transactions/useTransactionForms';
 import { parsePayee } from '@/lib/merchants/parsePayee';
+import { pickChangedFields } from '@/lib/records/pickChangedFields';
 import { isAddedByHand } from '@/lib/transactions/transactionEdits';
 import type { TransactionEntry } from '@/lib/transactions/transactionEntry';
 import { editFormSchema, getEditFormValues } from '@/lib/transactions/transactionForm';
@@ -27,8 +28,9 @@ export function EditFormSheet({
   onClose: () => void;
 }): ReactElement {
   const { transaction, account } = entry;
-  const form = useSchemaForm(editFormSchema, getEditFormValues(transaction));
-  const saveValues = useSaveEditForm(transaction.id);
+  const [initialValues] = useState(() => getEditFormValues(transaction));
+  const form = useSchemaForm(editFormSchema, initialValues);
+  const saveChanges = useSaveEditForm(transaction.id);
   const isTyped = isAddedByHand(transaction);
   const isWhole = transaction.splits === null;
   const isUnpaired = transaction.transferPeerId === null;
@@ -39,7 +41,7 @@ export function EditFormSheet({
       title="Edit transaction"
       form={form}
       savedMessage="Transaction saved"
-      onSave={saveValues}
+      onSave={(values) => saveChanges(pickChangedFields(initialValues, values))}
       onClose={onClose}
     >
       <TextField label="Payee" autoCapitalize="words" {...form.bindField('payee')} />

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { loadCategorizer } from '@/data/merchants/merchantRuleQueries';
+import { updateRecord } from '@/data/records/writeRecords';
 import { transactionTable } from '@/data/transactions/transactionTable';
 import { fillField, pressControl, renderApp } from '@test/support/renderApp';
 import { readRecords } from '@test/support/testDatabase';
@@ -34,6 +35,23 @@ test('edits the payee, note and tags but keeps the statement text', async () => 
 
   expect(await readRecords(database, transactionTable)).toMatchObject([
     { payee: 'The corner shop', rawPayee: 'CORNER MARKET', note: 'Milk', tags: ['weekly', 'home'] },
+  ]);
+});
+
+test('keeps tags that sync delivered while the form was open', async () => {
+  const { database } = await renderLedger('/transactions/t0', [{}]);
+  await pressControl('Edit');
+
+  await act(() =>
+    database.runTransaction((writer) =>
+      updateRecord(writer, transactionTable, 't0', { tags: ['home'] }),
+    ),
+  );
+  await fillField('Note', 'Milk');
+  await pressControl('Save');
+
+  expect(await readRecords(database, transactionTable)).toMatchObject([
+    { note: 'Milk', tags: ['home'] },
   ]);
 });
 

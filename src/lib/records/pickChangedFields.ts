@@ -1,0 +1,12 @@
+/** Returns the fields that a form changed, so that saving them keeps concurrent edits of the others. */
+export function pickChangedFields<Values extends object>(
+  initialValues: Partial<Values>,
+  values: Values,
+): Partial<Values> {
+  const changes: Partial<Values> = {};
+  for (const name in values) {
+    const isChanged = JSON.stringify(values[name]) !== JSON.stringify(initialValues[name]);
+    if (isChanged) changes[name] = values[name];
+  }
+  return changes;
+}
