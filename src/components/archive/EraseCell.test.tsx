@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
 
 import { accountTable } from '@/data/accounts/accountTable';
@@ -76,6 +77,15 @@ test('deletes the stored calculator inputs', async () => {
   updateCalculator('loan', { edits: { amount: 987_654 } });
   await eraseEverything();
   expect(await AsyncStorage.getItem('calculators')).not.toContain('987654');
+});
+
+test('deletes cached simulation results', async () => {
+  await renderEndedTrial();
+  const { client } = screen.UNSAFE_getByType(QueryClientProvider).props;
+  const cacheOptions = { gcTime: Infinity, meta: { readsDatabase: false } };
+  await client.fetchQuery({ ...cacheOptions, queryKey: ['simulation'], queryFn: () => 0.85 });
+  await eraseEverything();
+  expect(client.getQueryData(['simulation'])).toBeUndefined();
 });
 
 test('does not restart the trial', async () => {

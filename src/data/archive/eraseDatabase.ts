@@ -3,8 +3,6 @@ import type { SqlWriter } from '../database/database';
 
 /** Returns the database to its state after a first launch. It leaves no tombstone. */
 export async function eraseDatabase(writer: SqlWriter): Promise<void> {
-  // Overwrites the deleted rows, which would otherwise remain in the file's free pages.
-  await writer.queryRows('PRAGMA secure_delete = ON');
   // changeCounter is kept, so that no change sequence number is used twice.
   const tables = await writer.queryRows<{ name: string }>(
     `SELECT name FROM sqlite_schema

@@ -28,3 +28,10 @@ test('refuses a database written by a later release', async () => {
 
   await expect(openDatabase(connection, [CREATE_TABLE])).rejects.toThrow('at most 1, found 2');
 });
+
+test('turns on the overwriting of deleted rows', async () => {
+  const connection = await openTestConnection();
+  await openDatabase(connection, []);
+
+  expect(await connection.queryRows('PRAGMA secure_delete')).toEqual([{ secure_delete: 1 }]);
+});

@@ -10,6 +10,8 @@ export async function openDatabase(
   migrations: readonly string[] = MIGRATIONS,
 ): Promise<Database> {
   await connection.executeScript(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
+  // Overwrites deleted rows, which would otherwise remain in free pages even after an erase.
+  await connection.executeScript('PRAGMA secure_delete = ON');
   const [{ user_version: storedVersion }] = await connection.queryRows<{ user_version: number }>(
     'PRAGMA user_version',
   );

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { SyncError } from '@/lib/sync/syncError';
@@ -15,6 +16,7 @@ export function useEraseData(): {
 } {
   const services = useServices();
   const syncCoordinator = useSyncCoordinator();
+  const queryClient = useQueryClient();
   const [isErasing, setIsErasing] = useState(false);
 
   async function eraseData(scope: EraseScope): Promise<void> {
@@ -22,6 +24,8 @@ export function useEraseData(): {
     try {
       await syncCoordinator.eraseData(scope, () => eraseLocalData(services));
       resetDraftStores();
+      // Cached simulation results contain their plans, and no commit invalidates them.
+      queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
       services.fileSharer.deleteCachedFiles?.();
       showSnackbar({ text: scope === 'phone' ? 'Erased from this phone' : 'Everything is erased' });
     } catch (error) {
