@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { useSaveAccount } from '@/hooks/accounts/useSaveAccount';
 import { useToday } from '@/hooks/app/useToday';
@@ -39,10 +39,11 @@ export function AccountFormSheet({
   onSaved,
   onClose,
 }: AccountFormSheetProps): ReactElement {
-  const { id, type = 'checking', openingBalanceCents, isArchived = false } = account;
+  const [initialFields] = useState(account);
+  const { id, type = 'checking', openingBalanceCents, isArchived = false } = initialFields;
   const today = useToday();
   const homeCurrency = useHomeCurrency();
-  const saveAccount = useSaveAccount();
+  const saveAccount = useSaveAccount(initialFields);
   const form = useSchemaForm(accountFormSchema, {
     name: account.name ?? '',
     type,
@@ -52,7 +53,7 @@ export function AccountFormSheet({
     openingDate: account.openingDate ?? today,
     taxTreatment: account.taxTreatment ?? 'taxable',
   });
-  const isCurrencyChanged = id !== undefined && form.values.currency !== account.currency;
+  const isCurrencyChanged = id !== undefined && form.values.currency !== initialFields.currency;
 
   async function saveValues(values: AccountFormValues): Promise<WriteResult> {
     const savedAccount = buildAccountFromForm(values, { id: id ?? randomUUID(), isArchived });

@@ -1,11 +1,13 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
+import { useGuardedAction } from '@/hooks/subscription/useGuardedAction';
 import { useTransactionEntries } from '@/hooks/transactions/useTransactionEntries';
 import type { Account } from '@/lib/accounts/account';
 import type { TransactionEntry } from '@/lib/transactions/transactionEntry';
 import { buildTransactionsLink } from '@/lib/transactions/transactionFilter';
 
+import { AddTransactionSheet } from '../transactions/add/AddTransactionSheet';
 import { TransactionCell } from '../transactions/TransactionCell';
 import { ListCell } from '../ui/ListCell';
 import { ListSection } from '../ui/ListSection';
@@ -16,33 +18,44 @@ const RECENT_TRANSACTION_COUNT = 5;
 export function AccountTransactions({ account }: { account: Account }): ReactElement {
   const filter = { accountIds: [account.id] };
   const query = useTransactionEntries(filter, RECENT_TRANSACTION_COUNT);
+  const [isAddingTransaction, setIsAddingTransaction] = useState(false);
+  const addTransaction = useGuardedAction(() => setIsAddingTransaction(true));
+  const isTrackedByValue = account.type === 'property' || account.type === 'investment';
+  const canAddTransaction = !isTrackedByValue && !account.isArchived;
+  const seeAllAction = {
+    label: 'See all',
+    onPress: () => router.push(buildTransactionsLink(filter)),
+  };
 
   function renderEntries(entries: TransactionEntry[]): ReactElement | null {
-    if (entries.length > 0) {
-      const action = {
-        label: 'See all',
-        onPress: () => router.push(buildTransactionsLink(filter)),
-      };
-      return (
-        <ListSection title="Recent transactions" action={action}>
-          {entries.map((entry) => (
-            <TransactionCell key={entry.transaction.id} entry={entry} showsDate />
-          ))}
-        </ListSection>
-      );
-    }
-    // These types are usually tracked by value alone.
-    if (account.type === 'property' || account.type === 'investment') return null;
+    const hasEntries = entries.length > 0;
+    if (!hasEntries && !canAddTransaction) return null;
     return (
-      <ListSection title="Transactions">
-        <ListCell
-          icon="receipt-outline"
-          title="None yet"
-          subtitle="Import a statement, or add one in Activity"
-        />
+      <ListSection
+        title={hasEntries ? 'Recent transactions' : 'Transactions'}
+        action={hasEntries ? seeAllAction : undefined}
+      >
+        {entries.map((entry) => (
+          <TransactionCell key={entry.transaction.id} entry={entry} showsDate />
+        ))}
+        {canAddTransaction && (
+          <ListCell
+            icon="add"
+            title="Add transaction"
+            subtitle="An expense, deposit or transfer"
+            onPress={addTransaction}
+          />
+        )}
       </ListSection>
     );
   }
 
-  return <QueryView query={query}>{renderEntries}</QueryView>;
+  return (
+    <>
+      <QueryView query={query}>{renderEntries}</QueryView>
+      {isAddingTransaction && (
+        <AddTransactionSheet accountId={account.id} onClose={() => setIsAddingTransaction(false)} />
+      )}
+    </>
+  );
 }

@@ -7,7 +7,8 @@ import { transactionTable } from '@/data/transactions/transactionTable';
 import { buildHolding } from '@test/support/holdingFixtures';
 import { buildAccount, buildTransaction } from '@test/support/ledgerFixtures';
 import { fillField, pressControl, renderApp, selectOption } from '@test/support/renderApp';
-import { readRecords } from '@test/support/testDatabase';
+import { readRecords, seedRecords } from '@test/support/testDatabase';
+import { saveTestLedger } from '@test/support/testLedger';
 
 const LOAN = { name: 'Car loan', type: 'loan', openingBalanceCents: -900_000 };
 const EURO_ACCOUNT = { currency: 'EUR', openingBalanceCents: 100_000 };
@@ -135,4 +136,31 @@ test('opens the Paywall from Add account after the trial', async () => {
   await pressControl('Add account');
 
   expect(screen).toHavePathname('/paywall');
+});
+
+test('keeps an edit that syncs while the account form is open', async () => {
+  const { database } = await renderWithAccount('/accounts/account-1', LOAN);
+  await pressControl('Account options');
+  await pressControl('Edit account');
+  await seedRecords(database, accountTable, [buildAccount({ ...LOAN, openingBalanceCents: -500 })]);
+  await fillField('Name', 'Truck loan');
+  await pressControl('Save');
+
+  expect(await readRecords(database, accountTable)).toMatchObject([
+    { name: 'Truck loan', openingBalanceCents: -500 },
+  ]);
+});
+
+test('adds a transaction to the account whose screen is open', async () => {
+  const { database } = await renderApp('/accounts/savings', {
+    seedDatabase: (writer) => saveTestLedger(writer, []),
+  });
+  await pressControl(/^Add transaction/);
+  await pressControl('7');
+  await fillField('Payee', 'Bank fee');
+  await pressControl('Save');
+
+  expect(await readRecords(database, transactionTable)).toMatchObject([
+    { accountId: 'savings', amountCents: -700 },
+  ]);
 });

@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { useToday } from '@/hooks/app/useToday';
 import { useHomeCurrency } from '@/hooks/currencies/useHomeCurrency';
@@ -7,6 +7,7 @@ import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { useGoalActions } from '@/hooks/goals/useGoalActions';
 import { GOAL_TIER_LABELS, goalFormSchema, type Goal } from '@/lib/goals/goal';
 
+import { CurrencySelectField } from '../currencies/CurrencySelectField';
 import { AppText } from '../ui/AppText';
 import { Column } from '../ui/Column';
 import { CurrencyInput } from '../ui/CurrencyInput';
@@ -37,6 +38,7 @@ export function GoalFormSheet({ goal = {}, onClose }: GoalFormSheetProps): React
   const today = useToday();
   const homeCurrency = useHomeCurrency();
   const { saveGoal } = useGoalActions();
+  const [initialFields] = useState(goal);
   const form = useSchemaForm(goalFormSchema, {
     title: '',
     tier: 'nearTerm',
@@ -50,13 +52,14 @@ export function GoalFormSheet({ goal = {}, onClose }: GoalFormSheetProps): React
     ...goal,
   });
   const { currency, targetDate, tier } = form.values;
+  const hasForeignCurrency = (initialFields.currency ?? homeCurrency) !== homeCurrency;
 
   return (
     <FormSheet
       title={goal.id ? 'Edit goal' : 'New goal'}
       form={form}
       savedMessage={goal.id ? 'Goal saved' : 'Added to your Vision Board'}
-      onSave={(values) => saveGoal(goal.id ?? randomUUID(), values)}
+      onSave={(values) => saveGoal(goal.id ?? randomUUID(), values, initialFields)}
       onClose={onClose}
     >
       <TextField label="Name" placeholder="What are you saving for?" {...form.bindField('title')} />
@@ -69,6 +72,13 @@ export function GoalFormSheet({ goal = {}, onClose }: GoalFormSheetProps): React
           {...form.bindField('annualRatePercent')}
         />
       </GridRow>
+      {hasForeignCurrency && (
+        <CurrencySelectField
+          label="Currency"
+          hint="Changing it doesn’t convert the target."
+          {...form.bindField('currency')}
+        />
+      )}
       <DateField
         label="Target date"
         hint={targetDate === null ? 'Add one to see what to save each month.' : undefined}

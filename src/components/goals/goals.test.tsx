@@ -3,10 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { accountTable } from '@/data/accounts/accountTable';
 import { goalTable } from '@/data/goals/goalTable';
 import { saveRecords } from '@/data/records/writeRecords';
-import { saveGoalWithAccount } from '@test/support/goalFixtures';
+import { buildGoal, saveGoalWithAccount } from '@test/support/goalFixtures';
 import { buildAccount } from '@test/support/ledgerFixtures';
-import { fillField, pressControl, renderApp } from '@test/support/renderApp';
-import { readRecords } from '@test/support/testDatabase';
+import { fillField, pressControl, renderApp, selectOption } from '@test/support/renderApp';
+import { readRecords, seedRecords } from '@test/support/testDatabase';
 
 function saveReachedGoal(writer) {
   return saveGoalWithAccount(writer, { achievedAt: 1, celebratedAt: 1 });
@@ -113,4 +113,27 @@ test.each([
   await renderApp('/search', { seedDatabase: saveGoalWithAccount });
   await fillField('Search everything', searchText);
   expect(screen.queryAllByRole('button', { name: /Sailing summer/ })).toHaveLength(expectedCount);
+});
+
+test('keeps an edit that syncs while the goal form is open', async () => {
+  const { database } = await renderApp('/goals/goal-1', { seedDatabase: saveGoalWithAccount });
+  await pressControl('Change');
+  await seedRecords(database, goalTable, [buildGoal({ targetCents: 800_000 })]);
+  await fillField('Name', 'Sailing year');
+  await pressControl('Save');
+
+  expect(await readRecords(database, goalTable)).toMatchObject([
+    { title: 'Sailing year', targetCents: 800_000 },
+  ]);
+});
+
+test('changes the currency of a goal that is not in the home currency', async () => {
+  await renderApp('/goals/goal-1', {
+    seedDatabase: (writer) => saveGoalWithAccount(writer, { currency: 'EUR' }),
+  });
+  await pressControl('Change');
+  await selectOption('Currency', 'USD');
+  await pressControl('Save');
+
+  expect(screen.getByText('98% of $5,000')).toBeVisible();
 });

@@ -33,6 +33,7 @@ export function HoldingsEmptyState({ onAddHolding }: { onAddHolding: () => void 
       {isAddingAccount && (
         <AccountFormSheet
           account={{ type: 'investment' }}
+          onSaved={(account) => canHoldInvestments(account) && onAddHolding()}
           onClose={() => setIsAddingAccount(false)}
         />
       )}

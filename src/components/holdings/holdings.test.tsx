@@ -7,7 +7,7 @@ import { changeAppState } from '@test/support/appState';
 import { buildHolding } from '@test/support/holdingFixtures';
 import { buildAccount } from '@test/support/ledgerFixtures';
 import { fillField, pressControl, renderApp } from '@test/support/renderApp';
-import { readRecords } from '@test/support/testDatabase';
+import { readRecords, seedRecords } from '@test/support/testDatabase';
 
 function renderHoldings({ openingBalanceCents = 0, holdings = [], services } = {}) {
   return renderApp('/money?section=holdings', {
@@ -128,4 +128,26 @@ test('requires a price in a build without a quote source', async () => {
   await pressControl('Save');
 
   expect(screen.getByText('Enter the current price.')).toBeVisible();
+});
+
+test('keeps an edit that syncs while the holding form is open', async () => {
+  const { database } = await renderHoldings({ holdings: [{}] });
+  await pressControl(/^VTI/);
+  await seedRecords(database, holdingTable, [buildHolding({ costBasisCents: 250_000 })]);
+  await fillField('Shares', '12');
+  await pressControl('Save');
+
+  expect(await readRecords(database, holdingTable)).toMatchObject([
+    { quantity: '12', costBasisCents: 250_000 },
+  ]);
+});
+
+test('opens the holding form after the first investment account is added', async () => {
+  await renderApp('/money?section=holdings');
+  await pressControl('Add investment account');
+  await fillField('Name', 'Brokerage');
+  await fillField('Value', '0');
+  await pressControl('Save');
+
+  expect(screen.getByText('New holding')).toBeVisible();
 });

@@ -60,11 +60,13 @@ export function ColumnFormSheet({
   onClose,
 }: ColumnFormSheetProps): ReactElement {
   const form = useSchemaForm(columnFormSchema, getInitialValues(columnId, roadmap));
-  const { saveColumn, deleteColumn } = useColumnActions(columnId);
+  const [initialColumn] = useState(
+    roadmap.projections.find(({ column }) => column.id === columnId)?.column,
+  );
+  const { saveColumn, deleteColumn } = useColumnActions(columnId, initialColumn);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const label = COLUMN_LABELS[columnId];
-  const canDelete =
-    columnId !== 'current' && roadmap.projections.some(({ column }) => column.id === columnId);
+  const canDelete = columnId !== 'current' && initialColumn !== undefined;
   const deleteAction = { label: `Clear ${label}`, onPress: () => setIsConfirmingDeletion(true) };
 
   return (

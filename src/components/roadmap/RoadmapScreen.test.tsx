@@ -5,6 +5,7 @@ import { roadmapColumnTable } from '@/data/roadmap/roadmapColumnTable';
 import { DEFAULT_CATEGORIES } from '@/lib/categories/defaultCategories';
 import { buildRoadmapColumn, saveGoalWithAccount } from '@test/support/goalFixtures';
 import { fillField, pressControl, renderApp } from '@test/support/renderApp';
+import { readRecords, seedRecords } from '@test/support/testDatabase';
 import { saveTestLedger } from '@test/support/testLedger';
 
 /** Current saves $19,460 a year, which is also what its goal lacks. */
@@ -79,4 +80,16 @@ test('opens the Paywall instead of the form after the trial', async () => {
   });
   await pressControl('Edit Current');
   expect(screen).toHavePathname('/paywall');
+});
+
+test('keeps an edit that syncs while the column form is open', async () => {
+  const { database } = await renderApp('/roadmap', { seedDatabase: saveRoadmap });
+  await pressControl('Edit Current');
+  await seedRecords(database, roadmapColumnTable, [buildRoadmapColumn({ stateTaxPercent: 5 })]);
+  await fillField('Your income before tax', '90000');
+  await pressControl('Save');
+
+  expect(await readRecords(database, roadmapColumnTable)).toMatchObject([
+    { grossIncomeCents: 9_000_000, stateTaxPercent: 5 },
+  ]);
 });

@@ -3,6 +3,7 @@ import { group } from 'd3-array';
 import { convertToCalendarDate, type CalendarDate } from '@/lib/dates/calendarDate';
 import type { Goal, GoalFormValues } from '@/lib/goals/goal';
 import { sumLinkedValue } from '@/lib/goals/linkedAccounts';
+import { pickChangedFields } from '@/lib/records/pickChangedFields';
 
 import { listAccountValues } from '../accounts/listAccountValues';
 import type { SqlWriter } from '../database/database';
@@ -12,15 +13,21 @@ import { goalTable } from './goalTable';
 
 const NOT_REACHED = { achievedAt: null, celebratedAt: null };
 
-/** Creates or edits a goal. Raising a reached goal's target above its linked value reopens it. */
+/**
+ * Creates a goal, or edits the fields whose `values` differ from `initialFields`.
+ * Raising a reached goal's target above its linked value reopens it.
+ */
 export async function saveGoal(
   writer: SqlWriter,
   id: string,
   values: GoalFormValues,
   today: CalendarDate,
+  initialFields: Partial<GoalFormValues> = {},
 ): Promise<void> {
   const storedGoal = await findRecord(writer, goalTable, id);
-  const goal = { id, ...NOT_REACHED, ...storedGoal, ...values };
+  const goal = storedGoal
+    ? { ...storedGoal, ...pickChangedFields(initialFields, values) }
+    : { id, ...NOT_REACHED, ...values };
   await saveRecords(writer, goalTable, [goal]);
 
   if (storedGoal?.achievedAt && goal.targetCents > storedGoal.targetCents) {

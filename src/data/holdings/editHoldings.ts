@@ -1,9 +1,10 @@
 import type { CalendarDate } from '@/lib/dates/calendarDate';
 import type { Holding } from '@/lib/holdings/holding';
+import { pickChangedFields } from '@/lib/records/pickChangedFields';
 
 import type { SqlWriter } from '../database/database';
 import { recordEditedSnapshots } from '../net-worth/recordHoldingSnapshots';
-import { listRecords } from '../records/readRecords';
+import { findRecord, listRecords } from '../records/readRecords';
 import { deleteRecords, saveRecords } from '../records/writeRecords';
 import { holdingTable } from './holdingTable';
 
@@ -28,4 +29,16 @@ export async function editHoldings(
   await saveRecords(writer, holdingTable, savedHoldings);
   const accountIds = [...previousHoldings, ...savedHoldings].map(({ accountId }) => accountId);
   await recordEditedSnapshots(writer, new Set(accountIds), today);
+}
+
+/** Saves the fields that differ from `initialFields`, and so keeps edits that synced meanwhile. */
+export async function saveEditedHolding(
+  writer: SqlWriter,
+  holding: Holding,
+  initialFields: Partial<Holding>,
+  today: CalendarDate,
+): Promise<void> {
+  const storedHolding = (await findRecord(writer, holdingTable, holding.id)) ?? holding;
+  const savedHoldings = [{ ...storedHolding, ...pickChangedFields(initialFields, holding) }];
+  await editHoldings(writer, { savedHoldings }, today);
 }

@@ -1,11 +1,14 @@
 import { accountTable } from '@/data/accounts/accountTable';
-import { saveRecords } from '@/data/records/writeRecords';
+import { saveEditedRecord } from '@/data/records/saveEditedRecord';
 import type { Account } from '@/lib/accounts/account';
 
 import { useGuardedWrite, type WriteResult } from '../database/useGuardedWrite';
 
-export function useSaveAccount(): (account: Account) => Promise<WriteResult> {
+/** @param initialFields - The fields that the form opened with. */
+export function useSaveAccount(
+  initialFields: Partial<Account>,
+): (account: Account) => Promise<WriteResult> {
   return useGuardedWrite((writer, account: Account) =>
-    saveRecords(writer, accountTable, [account]),
+    saveEditedRecord(writer, accountTable, account, initialFields),
   );
 }

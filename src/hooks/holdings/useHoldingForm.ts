@@ -6,7 +6,7 @@ import {
   readAvailableCash,
   type AvailableCash,
 } from '@/data/holdings/cashFunding';
-import { editHoldings } from '@/data/holdings/editHoldings';
+import { saveEditedHolding } from '@/data/holdings/editHoldings';
 import type { Account } from '@/lib/accounts/account';
 import { canHoldInvestments } from '@/lib/holdings/holding';
 import { createHoldingFormSchema, type HoldingFormValues } from '@/lib/holdings/holdingForm';
@@ -92,7 +92,7 @@ export function useHoldingForm(
     const holding = buildHoldingFromForm(values, { id, edited, now });
     return values.isTakenFromCash
       ? addHoldingFromCash(writer, holding, today, randomUUID)
-      : editHoldings(writer, { savedHoldings: [holding] }, today);
+      : saveEditedHolding(writer, holding, edited?.holding ?? {}, today);
   });
 
   return {

@@ -1,6 +1,7 @@
-import { deleteRecords, saveRecords } from '@/data/records/writeRecords';
+import { saveEditedRecord } from '@/data/records/saveEditedRecord';
+import { deleteRecords } from '@/data/records/writeRecords';
 import { roadmapColumnTable } from '@/data/roadmap/roadmapColumnTable';
-import type { ColumnFormValues, ColumnId } from '@/lib/roadmap/roadmapColumn';
+import type { ColumnFormValues, ColumnId, RoadmapColumn } from '@/lib/roadmap/roadmapColumn';
 
 import { useGuardedWrite, type WriteResult } from '../database/useGuardedWrite';
 
@@ -9,10 +10,11 @@ interface ColumnActions {
   deleteColumn(): Promise<WriteResult>;
 }
 
-export function useColumnActions(id: ColumnId): ColumnActions {
+/** @param initialColumn - The stored column that the form opened with, if there was one. */
+export function useColumnActions(id: ColumnId, initialColumn?: RoadmapColumn): ColumnActions {
   return {
     saveColumn: useGuardedWrite((writer, values: ColumnFormValues) =>
-      saveRecords(writer, roadmapColumnTable, [{ ...values, id }]),
+      saveEditedRecord(writer, roadmapColumnTable, { ...values, id }, initialColumn),
     ),
     deleteColumn: useGuardedWrite((writer) => deleteRecords(writer, roadmapColumnTable, [id])),
   };
