@@ -10,14 +10,19 @@ import { listHoldingValues } from '../holdings/listHoldingValues';
 import { readAccountBalances } from './balances';
 import { listAccounts } from './listAccounts';
 
-/** Lists every account, archived ones included, with its value on `today`. */
+/**
+ * Lists every account, archived ones included, with its value on `today`.
+ *
+ * @param knownBalances - The ledger balances on `today`, by account id. They avoid a ledger scan.
+ */
 export async function listAccountValues(
   reader: SqlReader,
   today: CalendarDate,
   homeCurrency: string,
+  knownBalances?: ReadonlyMap<string, number>,
 ): Promise<AccountValue[]> {
   const accounts = await listAccounts(reader);
-  const balanceByAccountId = await readAccountBalances(reader, today);
+  const balanceByAccountId = knownBalances ?? (await readAccountBalances(reader, today));
   const holdingValues = await listHoldingValues(reader, today);
   const holdingsByAccountId = group(holdingValues, ({ account }) => account.id);
   const homeRates = await readHomeRates(reader, homeCurrency);

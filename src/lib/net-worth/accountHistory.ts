@@ -52,6 +52,17 @@ function findLatestEntry<Entry extends AccountMonth>(
   return entries[monthBisector.right(entries, month) - 1];
 }
 
+/** Counts one account's `runningTotals` forward or backward from `checkpoint`. */
+export function calculateMonthEndBalance(
+  runningTotals: RunningTotal[],
+  checkpoint: MonthEndCheckpoint,
+  month: CalendarMonth,
+): number {
+  const totalAtMonthEnd = findLatestEntry(runningTotals, month)?.totalCents ?? 0;
+  const totalAtCheckpoint = findLatestEntry(runningTotals, checkpoint.month)?.totalCents ?? 0;
+  return checkpoint.balanceCents + totalAtMonthEnd - totalAtCheckpoint;
+}
+
 /** A month without a holding snapshot takes the one before it; without any, the ledger's balance. */
 function calculateMonthEndValue(sources: HistorySources, month: CalendarMonth): number {
   const { runningTotals, checkpoints, holdingSnapshots } = sources;
@@ -59,9 +70,7 @@ function calculateMonthEndValue(sources: HistorySources, month: CalendarMonth): 
   if (holdingsCents !== null) return holdingsCents;
 
   const checkpoint = findLatestEntry(checkpoints, month) ?? checkpoints[0];
-  const totalAtMonthEnd = findLatestEntry(runningTotals, month)?.totalCents ?? 0;
-  const totalAtCheckpoint = findLatestEntry(runningTotals, checkpoint.month)?.totalCents ?? 0;
-  return checkpoint.balanceCents + totalAtMonthEnd - totalAtCheckpoint;
+  return calculateMonthEndBalance(runningTotals, checkpoint, month);
 }
 
 /**
