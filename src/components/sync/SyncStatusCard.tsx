@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useToday } from '@/hooks/app/useToday';
 import { formatNumber } from '@/lib/money/formatNumber';
+import { isSyncOff } from '@/lib/sync/syncStatus';
 import { formatSyncTime } from '@/lib/sync/describeSyncStatus';
 
 import { AppText } from '../ui/AppText';
@@ -14,7 +15,8 @@ import { SyncActions } from './SyncActions';
 import { useSyncSummary } from './useSyncSummary';
 
 export function SyncStatusCard({ onTurnOn }: { onTurnOn: () => void }): ReactElement {
-  const { title, message, icon, tone, providerCode, queuedCount, lastSyncedAt } = useSyncSummary();
+  const { title, message, icon, tone, problem, providerCode, queuedCount, lastSyncedAt } =
+    useSyncSummary();
   const today = useToday();
   return (
     <Surface>
@@ -32,10 +34,12 @@ export function SyncStatusCard({ onTurnOn }: { onTurnOn: () => void }): ReactEle
       </Column>
       <Divider />
       <ValueRow label="Last synced" value={formatSyncTime(lastSyncedAt, today)} />
-      <ValueRow
-        label="Changes waiting"
-        value={queuedCount > 0 ? formatNumber(queuedCount) : 'None'}
-      />
+      {!isSyncOff(problem) && (
+        <ValueRow
+          label="Changes waiting"
+          value={queuedCount > 0 ? formatNumber(queuedCount) : 'None'}
+        />
+      )}
       <Column gap="sm">
         <SyncActions onTurnOn={onTurnOn} />
       </Column>
