@@ -42,6 +42,16 @@ describe('every calculator', () => {
     expect(screen.getByText('Last valid result')).toBeOnTheScreen();
   });
 
+  test('warns of the last payment when the rounded payment only covers interest', async () => {
+    await renderApp('/calculators/loan');
+
+    await fillField('Loan amount', '900');
+    await fillField('Interest rate', '30');
+    await fillField('Term', '480');
+
+    expect(screen.getByText(/leaves a last payment of \$922\.50/)).toBeOnTheScreen();
+  });
+
   test('keeps inputs across a tab switch', async () => {
     await renderApp('/calculators/auto');
     await fillField('Car price', '$41000');

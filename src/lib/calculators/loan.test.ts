@@ -94,3 +94,9 @@ test('a solved term is the fewest months whose payment does not exceed the given
     PROPERTY_OPTIONS,
   );
 });
+
+test('suggests more than the interest when the 480-month payment rounds down to it', () => {
+  const terms = { amountCents: 90_000, annualRatePercent: 29.99, paymentCents: 2_000 };
+
+  expect(solveLoanTerm(terms).reason).toContain('$22.49 monthly interest. Pay at least $22.50');
+});

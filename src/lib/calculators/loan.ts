@@ -75,10 +75,9 @@ export function solveLoanAmount(terms: Omit<Loan, 'amountCents'>): Solution<Loan
   return createSolved({ ...terms, amountCents: isOverPayment ? nearestCents - 1 : nearestCents });
 }
 
-function explainInsufficientPayment(terms: Omit<Loan, 'termMonths'>): string {
-  const interestCents = multiplyCents(terms.amountCents, getMonthlyRate(terms.annualRatePercent));
-  if (terms.paymentCents > interestCents) return 'This payment would take more than 40 years.';
-  const verb = terms.paymentCents === interestCents ? 'only covers' : 'doesn’t cover';
+function explainInsufficientPayment(paymentCents: number, interestCents: number): string {
+  if (paymentCents > interestCents) return 'This payment would take more than 40 years.';
+  const verb = paymentCents === interestCents ? 'only covers' : 'doesn’t cover';
   return `This payment ${verb} the ${formatCents(interestCents)} monthly interest.`;
 }
 
@@ -91,9 +90,14 @@ export function solveLoanTerm(terms: Omit<Loan, 'termMonths'>): Solution<Loan> {
   );
   if (termMonths !== null) return createSolved({ ...terms, termMonths });
 
-  const minimumCents = calculatePaymentCents({ ...terms, termMonths: MAXIMUM_TERM_MONTHS });
+  const interestCents = multiplyCents(terms.amountCents, getMonthlyRate(terms.annualRatePercent));
+  // At a high rate, the payment of the longest term can round down to the interest alone.
+  const minimumCents = Math.max(
+    interestCents + 1,
+    calculatePaymentCents({ ...terms, termMonths: MAXIMUM_TERM_MONTHS }),
+  );
   return createUnsolved(
-    `${explainInsufficientPayment(terms)} Pay at least ${formatCents(minimumCents)} to finish within ${MAXIMUM_TERM_MONTHS} months.`,
+    `${explainInsufficientPayment(terms.paymentCents, interestCents)} Pay at least ${formatCents(minimumCents)} to finish within ${MAXIMUM_TERM_MONTHS} months.`,
   );
 }
 

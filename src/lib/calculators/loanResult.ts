@@ -53,6 +53,11 @@ export function calculateExtraPaymentSavings({ schedule, baseSchedule }: LoanRes
   };
 }
 
+/** Tells whether rounding leaves a last payment above twice the usual one (12 CFR 1026.18(s)). */
+export function hasBalloonPayment({ loan, schedule, hasExtraPayments }: LoanResult): boolean {
+  return !hasExtraPayments && schedule.finalPaymentCents > 2 * loan.paymentCents;
+}
+
 export function summarizeLoan(result: LoanResult): LoanSummary {
   return {
     priceCents: result.priceCents,

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { useFormatPaymentMonth } from '@/hooks/calculators/useFormatPaymentMonth';
-import type { LoanResult } from '@/lib/calculators/loanResult';
+import { hasBalloonPayment, type LoanResult } from '@/lib/calculators/loanResult';
+import { formatCents } from '@/lib/money/formatMoney';
 
 import { AppText } from '../../ui/AppText';
 import { Divider } from '../../ui/Divider';
@@ -18,6 +19,12 @@ export function LoanStats({ result, stats }: { result: LoanResult; stats: Stat[]
     <>
       <Divider />
       <StatGroup stats={[...stats, payoffStat]} />
+      {hasBalloonPayment(result) && (
+        <AppText variant="caption" color="warning">
+          Rounding the payment to the cent leaves a last payment of{' '}
+          {formatCents(result.schedule.finalPaymentCents)}.
+        </AppText>
+      )}
       {result.hasExtraPayments && (
         <AppText variant="caption">Interest and payoff count your extra payments.</AppText>
       )}
