@@ -45,7 +45,7 @@ export function WithdrawalSheet({ savedPlan, draft, onClose }: WithdrawalSheetPr
         deleteAction={
           isNew ? undefined : { label: 'Delete', onPress: () => setIsConfirmingDelete(true) }
         }
-        onSave={(withdrawal) => saveRecord(savedPlan, withdrawal)}
+        onSave={(withdrawal) => saveRecord(savedPlan, withdrawal, draft)}
         onClose={onClose}
       >
         <CurrencyInput

@@ -31,14 +31,15 @@ export function WithdrawalsScreen({ savedPlan }: PlanScreenProps): ReactElement 
   const [editedDraft, setEditedDraft] = useState<Draft<Withdrawal> | null>(null);
   const editWithdrawal = useGuardedAction(setEditedDraft);
   const isRetired = countWorkingYears(plan) === 0;
+  const latestYear = query.data?.[0];
 
-  function addWithdrawal(): void {
+  function addWithdrawal(source: Withdrawal['source']): void {
     editWithdrawal({
       id: randomUUID(),
       planId: record.id,
       date: today,
       amountCents: null,
-      source: query.data ? selectDefaultSource(query.data[0]) : 'taxable',
+      source,
     });
   }
 
@@ -46,7 +47,14 @@ export function WithdrawalsScreen({ savedPlan }: PlanScreenProps): ReactElement 
     <Screen
       header={<ScreenHeader title="Withdrawals" subtitle={record.name} />}
       footer={
-        isRetired && <ActionButton icon="add" label="Add withdrawal" onPress={addWithdrawal} />
+        isRetired &&
+        latestYear && (
+          <ActionButton
+            icon="add"
+            label="Add withdrawal"
+            onPress={() => addWithdrawal(selectDefaultSource(latestYear))}
+          />
+        )
       }
     >
       {isRetired ? (

@@ -10,7 +10,7 @@ export async function saveEditedRecord<Entity extends IdentifiedRecord>(
   writer: SqlWriter,
   table: RecordTable<Entity>,
   record: Entity,
-  initialFields: Partial<Entity> = {},
+  initialFields: Partial<Record<keyof Entity, unknown>> = {},
 ): Promise<void> {
   const storedRecord = await findRecord(writer, table, record.id);
   const changes = pickChangedFields(initialFields, record);

@@ -3,7 +3,7 @@ import type { RetirementPlan } from '@/lib/retirement/plan';
 import type { SavedPlan } from '@/lib/retirement/savedPlan';
 
 import type { SqlWriter } from '../database/database';
-import { findRecord } from '../records/readRecords';
+import { saveEditedRecord } from '../records/saveEditedRecord';
 import {
   deleteRecords,
   deleteRecordsWhere,
@@ -14,21 +14,13 @@ import { plannedYearTable, withdrawalTable } from '../withdrawals/withdrawalTabl
 import { savePlanResult } from './planResults';
 import { planTable } from './planTable';
 
-function savePlan(writer: SqlWriter, plan: RetirementPlan): Promise<void> {
-  return saveRecords(writer, planTable, [plan]);
-}
-
 /** Saves the fields that differ from `openedPlan`, and so keeps edits that synced meanwhile. */
-export async function saveEditedPlan(
+export function saveEditedPlan(
   writer: SqlWriter,
   openedPlan: Record<string, unknown>,
   editedPlan: RetirementPlan,
 ): Promise<void> {
-  const storedPlan = await findRecord(writer, planTable, editedPlan.id);
-  const changes = Object.entries(editedPlan).filter(
-    ([field, value]) => JSON.stringify(value) !== JSON.stringify(openedPlan[field]),
-  );
-  await savePlan(writer, { ...(storedPlan ?? editedPlan), ...Object.fromEntries(changes) });
+  return saveEditedRecord(writer, planTable, editedPlan, openedPlan);
 }
 
 export function updatePlan(
@@ -45,11 +37,8 @@ export async function duplicatePlan(
   { record, lastResult }: SavedPlan,
   copyId: string,
 ): Promise<void> {
-  await savePlan(writer, {
-    ...record,
-    id: copyId,
-    name: `Copy of ${record.name}`.slice(0, MAXIMUM_NAME_LENGTH),
-  });
+  const name = `Copy of ${record.name}`.slice(0, MAXIMUM_NAME_LENGTH);
+  await saveRecords(writer, planTable, [{ ...record, id: copyId, name }]);
   if (lastResult) await savePlanResult(writer, copyId, lastResult);
 }
 

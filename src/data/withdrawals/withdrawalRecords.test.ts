@@ -1,9 +1,9 @@
 import { buildSavedPlan } from '@/lib/retirement/savedPlan';
 import { buildPlanRecord } from '@test/support/retirementFixtures';
-import { openTestDatabase, readRecords } from '@test/support/testDatabase';
+import { openTestDatabase, readRecords, seedRecords } from '@test/support/testDatabase';
 
 import { deleteWithdrawal, saveWithdrawal } from './withdrawalRecords';
-import { plannedYearTable } from './withdrawalTables';
+import { plannedYearTable, withdrawalTable } from './withdrawalTables';
 
 const WITHDRAWAL = {
   id: 'withdrawal-1',
@@ -32,4 +32,17 @@ test('keeps the planned amount of a past year when its only withdrawal is entere
 
 test('replaces the planned amount of the current year once it has no withdrawal', async () => {
   expect(await readPlannedCentsAfterReentry(2027)).toBe(9_600_000);
+});
+
+test('keeps a source that changed while the form was open', async () => {
+  const database = await openTestDatabase();
+  const savedPlan = buildSavedPlan(buildPlanRecord(), null, 2027);
+  await seedRecords(database, withdrawalTable, [{ ...WITHDRAWAL, source: 'taxable' }]);
+  await database.runTransaction((writer) =>
+    saveWithdrawal(writer, savedPlan, { ...WITHDRAWAL, amountCents: 5_000 }, WITHDRAWAL),
+  );
+
+  expect(await readRecords(database, withdrawalTable)).toMatchObject([
+    { source: 'taxable', amountCents: 5_000 },
+  ]);
 });

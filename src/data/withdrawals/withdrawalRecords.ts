@@ -9,6 +9,7 @@ import {
 
 import type { SqlReader, SqlWriter } from '../database/database';
 import { findRecord, listRecords } from '../records/readRecords';
+import { saveEditedRecord } from '../records/saveEditedRecord';
 import { deleteRecords, saveRecords } from '../records/writeRecords';
 import { plannedYearTable, withdrawalTable } from './withdrawalTables';
 
@@ -61,9 +62,10 @@ export async function saveWithdrawal(
   writer: SqlWriter,
   savedPlan: SavedPlan,
   withdrawal: Withdrawal,
+  initialFields?: Record<string, unknown>,
 ): Promise<void> {
   await savePlannedYear(writer, savedPlan, getYearOfDate(withdrawal.date));
-  await saveRecords(writer, withdrawalTable, [withdrawal]);
+  await saveEditedRecord(writer, withdrawalTable, withdrawal, initialFields);
 }
 
 export function deleteWithdrawal(writer: SqlWriter, withdrawalId: string): Promise<void> {

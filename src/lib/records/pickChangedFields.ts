@@ -1,6 +1,6 @@
 /** Returns the fields that a form changed, so that saving them keeps concurrent edits of the others. */
 export function pickChangedFields<Values extends object>(
-  initialValues: Partial<Values>,
+  initialValues: Partial<Record<keyof Values, unknown>>,
   values: Values,
 ): Partial<Values> {
   const changes: Partial<Values> = {};

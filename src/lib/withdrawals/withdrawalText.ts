@@ -27,14 +27,15 @@ export function describeYearProgress({
   return `You’ve taken ${formatPercent(actualAmount / plannedAmount)} of the planned amount, with ${formatPercent(elapsedFraction)} of the year gone.`;
 }
 
+function describeRemainder(requiredAmount: number, loggedAmount: number): string {
+  if (loggedAmount === 0) return 'None of it is logged yet.';
+  if (loggedAmount >= requiredAmount) return 'You’ve logged at least that much.';
+  return `${formatDollars(requiredAmount - loggedAmount)} of it isn’t logged yet.`;
+}
+
 /** Returns `null` for a year without a required minimum distribution. */
 export function describeRmdProgress({ planned, actual }: WithdrawalYear): string | null {
   const rmd = roundToDollars(planned.rmdCents);
   if (rmd === 0) return null;
-  const remainder = rmd - roundToDollars(actual.traditional);
-  const progress =
-    remainder > 0
-      ? `${formatDollars(remainder)} of it isn’t logged yet`
-      : 'You’ve logged that much';
-  return `About ${formatDollars(rmd)} from traditional savings is required by law (RMD). ${progress}. Your account provider has the exact figure.`;
+  return `About ${formatDollars(rmd)} from traditional savings is required by law (RMD). ${describeRemainder(rmd, roundToDollars(actual.traditional))} Your account provider has the exact figure.`;
 }
