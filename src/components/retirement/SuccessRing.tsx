@@ -22,7 +22,8 @@ export function SuccessRing({ successRate, size }: SuccessRingProps): ReactEleme
       color={TONE_TOKENS[getVerdict(successRate).tone].fill}
       label={formatSuccessRate(successRate)}
       caption={size === 'medium' || size === 'large' ? 'success' : undefined}
-      markerFraction={size === 'large' ? TARGET_SUCCESS_RATE : undefined}
+      // The label of 100% would touch the marker.
+      markerFraction={size === 'large' && successRate < 1 ? TARGET_SUCCESS_RATE : undefined}
     />
   );
 }

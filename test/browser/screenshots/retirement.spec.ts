@@ -82,6 +82,7 @@ test('a run that is running, cancelled and failed', async ({ page }) => {
   );
   await fillFields(page, FIRST_PLAN_FIELDS);
   await pressButton(page, 'Run plan');
+  await page.getByText('Running 10,000 scenarios').waitFor();
   await captureScreen(page, 'results-running', { isLoading: true });
   await pressButton(page, 'Cancel');
   await captureScreen(page, 'results-cancelled');
@@ -91,5 +92,6 @@ test('a run that is running, cancelled and failed', async ({ page }) => {
     route.fulfill({ contentType: 'text/javascript', body: 'onmessage = () => postMessage({})' }),
   );
   await pressButton(page, 'Run plan');
+  await page.getByText('The run didn’t finish').waitFor();
   await captureScreen(page, 'results-failed');
 });

@@ -39,7 +39,7 @@ export function PlanOverviewCard({ savedPlan }: { savedPlan: SavedPlan }): React
       trailing={<SuccessRing size="medium" successRate={lastResult?.analysis.successRate} />}
       stats={[
         { label: 'Planned', value: formatMonthlyAmount(plan.monthlySpend) },
-        { label: 'Saved so far', value: formatDollars(sumBalances(plan.balances)) },
+        { label: 'Savings', value: formatDollars(sumBalances(plan.balances)) },
         workingYearCount > 0
           ? { label: 'Retire in', value: formatCount(workingYearCount, 'year') }
           : { label: 'Retired at', value: String(plan.retireAge) },

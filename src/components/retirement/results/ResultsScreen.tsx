@@ -104,7 +104,7 @@ export function ResultsScreen({ savedPlan }: PlanScreenProps): ReactElement {
           />
           <DetailLinks planId={record.id} />
           <AppText variant="caption" align="center">
-            Amounts are in today’s dollars. This is an estimate, not financial advice.
+            An estimate in today’s dollars, not financial advice.
           </AppText>
         </>
       )}

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { formatDollars } from '@/lib/money/formatMoney';
-import { formatCount } from '@/lib/money/formatNumber';
+import { formatCount, formatPercent } from '@/lib/money/formatNumber';
+import { END_BALANCE_TAX_RATE } from '@/lib/retirement/analysis/pathOutcomes';
 import { describeConversions } from '@/lib/retirement/planText';
 import { countPointChange, formatSuccessRate } from '@/lib/retirement/successDisplay';
 
@@ -60,13 +61,20 @@ export function RothCard({
             {Math.round(taxChange) !== 0 && (
               <>
                 {' '}
-                and typically {taxChange > 0 ? 'adds' : 'saves'}{' '}
+                {pointChange * taxChange > 0 ? 'but' : 'and'} typically{' '}
+                {taxChange > 0 ? 'adds' : 'saves'}{' '}
                 <StrongText>{formatDollars(Math.abs(taxChange))}</StrongText> in tax
               </>
             )}
             .
           </AppText>
           <AcaNotice plan={plan} />
+          {!onOpenDetails && (
+            <AppText variant="caption">
+              Amounts are medians of the scenarios that last both ways. Traditional savings left at
+              the end are taxed at {formatPercent(END_BALANCE_TAX_RATE)}.
+            </AppText>
+          )}
         </>
       }
       columnTitles={['', 'Without', 'With']}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { EmptyState } from '@/components/ui/EmptyState';
 import { useOpenPlanEditor } from '@/hooks/retirement/planRoutes';
 import type { AnalysisState } from '@/hooks/retirement/useAnalysis';
 import { cancelAnalysis, useAnalysisRunStore } from '@/stores/analysisRunStore';
@@ -31,29 +32,33 @@ export function RunStatus({
   state,
 }: PlanScreenProps & { state: AnalysisState }): ReactElement | null {
   const openEditor = useOpenPlanEditor();
+  const runAction = { label: 'Run plan', onPress: state.restartAnalysis };
   switch (state.status) {
     case 'running':
       return <RunProgress />;
     case 'failed':
       return (
-        <Banner
-          tone="negative"
+        <EmptyState
+          icon="alert-circle-outline"
           title="The run didn’t finish"
-          message="Your plan is saved."
+          message="Your plan is saved, so you can try again."
           action={{ label: 'Retry', onPress: state.restartAnalysis }}
         />
       );
     case 'cancelled':
-      return (
+      return savedPlan.lastResult ? (
         <Banner
           tone="warning"
           title="Run canceled"
-          message={
-            savedPlan.lastResult
-              ? 'Your plan is saved, but its last results are out of date.'
-              : 'Your plan is saved.'
-          }
-          action={{ label: 'Run plan', onPress: state.restartAnalysis }}
+          message="Your plan is saved, but its last results are out of date."
+          action={runAction}
+        />
+      ) : (
+        <EmptyState
+          icon="stop-circle-outline"
+          title="Run canceled"
+          message="Your plan is saved. Run it whenever you’re ready."
+          action={runAction}
         />
       );
     case 'invalid':

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { useIsNarrowScreen } from '@/components/ui/useIsNarrowScreen';
 import { useApplyPlanChanges } from '@/hooks/retirement/useApplyPlanChanges';
 import { useWhatIfSpending } from '@/hooks/retirement/useWhatIfSpending';
 import { formatDollars } from '@/lib/money/formatMoney';
 import { SUSTAINABLE_SUCCESS_RATE, TARGET_SUCCESS_RATE } from '@/lib/retirement/analysis/targets';
 import { formatSuccessRate } from '@/lib/retirement/successDisplay';
 
-import { ChartDot } from '../../charts/ChartDot';
-import { ChartLabel } from '../../charts/ChartLabel';
 import type { ChartGuide } from '../../charts/chartLayout';
 import { LineChart } from '../../charts/LineChart';
 import { ActionButton } from '../../ui/ActionButton';
@@ -20,15 +19,23 @@ import { Surface } from '../../ui/Surface';
 import { DOLLAR_AXIS, RATE_AXIS } from '../chartPresets';
 import { JobErrorBanner } from '../JobErrorBanner';
 import type { AnalysisProps } from '../PlanRoute';
+import { PlannedMarker } from './PlannedMarker';
 import { SpendingHandle } from './SpendingHandle';
 import { WhatIfReading } from './WhatIfReading';
 
 const CHART_HEIGHT = 220;
-// The curve falls from left to right, so it passes between these two labels.
-const GUIDES: ChartGuide[] = [
-  { value: SUSTAINABLE_SUCCESS_RATE, label: '85% sustainable', color: 'positive' },
-  { value: TARGET_SUCCESS_RATE, label: '80% target', color: 'warning', labelSide: 'left' },
-];
+
+/** The curve falls from left to right, so it passes between the two labels. */
+function listGuides(isNarrow: boolean): ChartGuide[] {
+  return [
+    {
+      value: SUSTAINABLE_SUCCESS_RATE,
+      label: isNarrow ? '85%' : '85% sustainable',
+      color: 'positive',
+    },
+    { value: TARGET_SUCCESS_RATE, label: '80% target', color: 'warning', labelSide: 'left' },
+  ];
+}
 
 /** The success-by-spending curve. Render it once `sustainableMonthlySpend` is known. */
 export function WhatIfCard({ savedPlan: { record, plan }, analysis }: AnalysisProps): ReactElement {
@@ -37,9 +44,9 @@ export function WhatIfCard({ savedPlan: { record, plan }, analysis }: AnalysisPr
     analysis.successRate,
     analysis.sustainableMonthlySpend ?? null,
   );
+  const isNarrow = useIsNarrowScreen();
   const applyChanges = useApplyPlanChanges(record);
   const { points, selectedPoint, domain } = whatIf;
-  const isPlanned = selectedPoint?.monthlySpend === plan.monthlySpend;
   const successRates = points.map(({ successRate }) => successRate);
 
   return (
@@ -63,35 +70,23 @@ export function WhatIfCard({ savedPlan: { record, plan }, analysis }: AnalysisPr
             ]}
             xAxis={DOLLAR_AXIS}
             yAxis={RATE_AXIS}
-            yGuides={GUIDES}
+            yGuides={listGuides(isNarrow)}
             series={[{ color: 'info', values: successRates, hasFill: true }]}
-            renderOverlay={(layout) => {
-              const planned = {
-                x: layout.xScale(plan.monthlySpend),
-                y: layout.yScale(analysis.successRate),
-              };
-              return (
-                <>
-                  <ChartDot {...planned} color="textSecondary" />
-                  <ChartLabel
-                    isBold
-                    layout={layout}
-                    align="right"
-                    x={planned.x - (isPlanned ? 18 : 6)}
-                    y={Math.min(planned.y + 14, layout.plot.bottom - 10)}
-                    color="textSecondary"
-                  >
-                    Planned
-                  </ChartLabel>
-                  <SpendingHandle
-                    layout={layout}
-                    point={selectedPoint}
-                    onDrag={whatIf.dragAmount}
-                    onStep={whatIf.stepAmount}
-                  />
-                </>
-              );
-            }}
+            renderOverlay={(layout) => (
+              <>
+                <PlannedMarker
+                  layout={layout}
+                  point={{ monthlySpend: plan.monthlySpend, successRate: analysis.successRate }}
+                  selectedSpend={selectedPoint.monthlySpend}
+                />
+                <SpendingHandle
+                  layout={layout}
+                  point={selectedPoint}
+                  onDrag={whatIf.dragAmount}
+                  onStep={whatIf.stepAmount}
+                />
+              </>
+            )}
           />
           <Divider />
           <Stepper
@@ -109,7 +104,7 @@ export function WhatIfCard({ savedPlan: { record, plan }, analysis }: AnalysisPr
           <ActionButton
             variant="secondary"
             label="Use this amount"
-            isDisabled={isPlanned}
+            isDisabled={selectedPoint.monthlySpend === plan.monthlySpend}
             onPress={() => void applyChanges({ monthlySpend: selectedPoint.monthlySpend })}
           />
         </Column>
