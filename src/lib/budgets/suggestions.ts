@@ -1,6 +1,7 @@
-import { median, range, sort } from 'd3-array';
+import { range, sort } from 'd3-array';
 
 import { addMonthsToMonth, type CalendarMonth } from '../dates/calendarDate';
+import { calculateMedian } from '../retirement/analysis/statistics';
 import {
   filterByCategory,
   sumMonthCents,
@@ -40,7 +41,7 @@ export function listSuggestions(
     const monthlyCents = months.map((month) => sumMonthCents(totals, month));
     const overMonthCount = monthlyCents.filter((cents) => cents > budgetCents).length;
     if (overMonthCount < MINIMUM_OVER_MONTH_COUNT) return [];
-    const typicalCents = roundUpToUnit(median(monthlyCents) ?? 0);
+    const typicalCents = roundUpToUnit(calculateMedian(monthlyCents));
     const cutCents = roundUpToUnit(typicalCents - budgetCents);
     return { category, budgetCents, overMonthCount, typicalCents, cutCents };
   });
