@@ -29,6 +29,18 @@ const propertiesMissingOnHermes = [
   { object: 'Intl', property: 'ListFormat' },
 ].map((restriction) => ({ ...restriction, message: 'Hermes does not implement it.' }));
 
+const restrictedImportPaths = [
+  {
+    name: 'd3-array',
+    importNames: ['median', 'medianIndex', 'quantile', 'quantileIndex'],
+    message: 'It passes an iterator to Float64Array.from, which Hermes treats as empty.',
+  },
+  {
+    name: 'date-fns',
+    message: 'Import date-fns/<function>: the index loads all of them at start-up.',
+  },
+];
+
 module.exports = defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', 'screenshots/', 'test-results/', 'ios/', 'android/']),
   expoConfig,
@@ -63,6 +75,7 @@ module.exports = defineConfig([
       'import/no-restricted-paths': ['error', { zones: [releaseZone, ...layerZones] }],
       'no-restricted-properties': ['error', ...propertiesMissingOnHermes],
       'no-restricted-globals': ['error', '__DEV__', 'window', 'document', 'Buffer', 'crypto'],
+      'no-restricted-imports': ['error', { paths: restrictedImportPaths }],
       'no-console': 'error',
     },
   },
@@ -87,6 +100,7 @@ module.exports = defineConfig([
       'no-restricted-imports': [
         'error',
         {
+          paths: restrictedImportPaths,
           patterns: [
             {
               regex: '^(@?react|@?expo|@shopify|@tanstack|zustand|node:)',

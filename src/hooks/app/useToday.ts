@@ -1,4 +1,4 @@
-import { startOfTomorrow } from 'date-fns';
+import { startOfTomorrow } from 'date-fns/startOfTomorrow';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 

@@ -1,4 +1,5 @@
-import { getDate, getDaysInMonth } from 'date-fns';
+import { getDate } from 'date-fns/getDate';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 
 import {
   convertToLocalDate,

@@ -1,11 +1,9 @@
-import {
-  addDays,
-  addMonths,
-  differenceInCalendarMonths,
-  endOfMonth,
-  lightFormat,
-  parseISO,
-} from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 import { millisecondsInDay } from 'date-fns/constants';
 
 /** A `yyyy-MM-dd` string. It has no time zone, and sorts in date order. */

@@ -1,4 +1,4 @@
-import { addMonths } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
 
 import { MAXIMUM_RATE_PERCENT } from '../calculators/loan';
 import type { SavingsResult } from '../calculators/savingsCalculator';

@@ -1,5 +1,5 @@
 import { groups, rollups, sum } from 'd3-array';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 import {
   addDaysToDate,

@@ -1,5 +1,6 @@
 import { maxIndex } from 'd3-array';
-import { getDayOfYear, getDaysInYear } from 'date-fns';
+import { getDayOfYear } from 'date-fns/getDayOfYear';
+import { getDaysInYear } from 'date-fns/getDaysInYear';
 
 import { convertToLocalDate, getYearOfDate, type CalendarDate } from '../dates/calendarDate';
 import { convertToCents } from '../money/cents';
