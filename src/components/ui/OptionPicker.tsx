@@ -1,12 +1,10 @@
-import { Picker } from '@react-native-picker/picker';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-
-import { useTheme } from '@/hooks/app/useTheme';
 
 import { ActionButton } from './ActionButton';
 import type { SelectionProps } from './controlTypes';
 import { Sheet } from './Sheet';
+import { SystemPicker } from './SystemPicker';
 
 interface OptionPickerProps<Value> extends SelectionProps<Value> {
   renderTrigger: (openPicker: () => void) => ReactNode;
@@ -16,36 +14,15 @@ interface OptionPickerProps<Value> extends SelectionProps<Value> {
 export function OptionPicker<Value extends string | number>(
   props: OptionPickerProps<Value>,
 ): ReactElement {
-  const { label, options, value, onChange, renderTrigger } = props;
-  const { colors } = useTheme();
+  const { renderTrigger, ...selection } = props;
   const [isOpen, setIsOpen] = useState(false);
-  // Without an item for "no selection", the first option would look selected and report no change.
-  const hasSelection = options.some((option) => option.value === value);
-
-  const picker = (
-    <Picker
-      accessibilityLabel={label}
-      prompt={label}
-      selectedValue={hasSelection ? String(value) : ''}
-      onValueChange={(itemValue) => {
-        const option = options.find((candidate) => String(candidate.value) === itemValue);
-        if (option) onChange(option.value);
-      }}
-      itemStyle={{ color: colors.textPrimary }}
-      style={Platform.OS !== 'ios' && styles.transparentPicker}
-    >
-      {[...(hasSelection ? [] : [{ value: '', label: 'Choose' }]), ...options].map((option) => (
-        <Picker.Item key={option.value} label={option.label} value={String(option.value)} />
-      ))}
-    </Picker>
-  );
 
   if (Platform.OS !== 'ios') {
     // The transparent picker covers the trigger and receives its taps.
     return (
       <View>
         <View aria-hidden>{renderTrigger(() => undefined)}</View>
-        {picker}
+        <SystemPicker {...selection} style={styles.transparentPicker} />
       </View>
     );
   }
@@ -53,8 +30,8 @@ export function OptionPicker<Value extends string | number>(
     <>
       {renderTrigger(() => setIsOpen(true))}
       {isOpen && (
-        <Sheet title={label} onClose={() => setIsOpen(false)}>
-          {picker}
+        <Sheet title={selection.label} onClose={() => setIsOpen(false)}>
+          <SystemPicker {...selection} />
           <ActionButton label="Done" onPress={() => setIsOpen(false)} />
         </Sheet>
       )}
@@ -63,5 +40,6 @@ export function OptionPicker<Value extends string | number>(
 }
 
 const styles = StyleSheet.create({
-  transparentPicker: { position: 'absolute', width: '100%', height: '100%', opacity: 0 },
+  // TalkBack skips a view whose opacity is 0.
+  transparentPicker: { position: 'absolute', width: '100%', height: '100%', opacity: 0.001 },
 });

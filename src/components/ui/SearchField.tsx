@@ -8,6 +8,7 @@ import { createThemedStyles, useTheme } from '@/hooks/app/useTheme';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { Touchable } from './Touchable';
+import { useOptimisticValue } from './useOptimisticValue';
 
 interface SearchFieldProps {
   label: string;
@@ -17,9 +18,15 @@ interface SearchFieldProps {
   onChange: (text: string) => void;
 }
 
-export function SearchField({ label, onChange, ...inputProps }: SearchFieldProps): ReactElement {
+export function SearchField({
+  label,
+  value,
+  onChange,
+  ...inputProps
+}: SearchFieldProps): ReactElement {
   const styles = useStyles();
   const { colors, colorScheme } = useTheme();
+  const [text, changeText] = useOptimisticValue(value, onChange);
   return (
     <Row style={styles.field}>
       <Icon name="search-outline" size={18} color="textMuted" />
@@ -33,10 +40,11 @@ export function SearchField({ label, onChange, ...inputProps }: SearchFieldProps
         maxLength={200}
         placeholderTextColor={colors.textMuted}
         returnKeyType="search"
-        onChangeText={onChange}
+        value={text}
+        onChangeText={changeText}
         style={styles.input}
       />
-      {inputProps.value !== '' && (
+      {text !== '' && (
         <Touchable aria-label="Clear search" hitSlop={13} onPress={() => onChange('')}>
           <Icon name="close-circle" size={18} color="textMuted" />
         </Touchable>

@@ -10,6 +10,7 @@ import { AppText } from './AppText';
 import { Column } from './Column';
 import type { FieldLabelProps } from './FieldFrame';
 import { Row } from './Row';
+import { useOptimisticValue } from './useOptimisticValue';
 
 export function SwitchField({
   label,
@@ -18,6 +19,7 @@ export function SwitchField({
   onChange,
 }: FieldBinding<boolean> & FieldLabelProps): ReactElement {
   const { colors } = useTheme();
+  const [isOn, setIsOn] = useOptimisticValue(value, onChange);
   return (
     <Row gap="md" style={styles.field}>
       <Column fills>
@@ -27,9 +29,10 @@ export function SwitchField({
         {hint ? <AppText variant="caption">{hint}</AppText> : null}
       </Column>
       <Switch
-        aria-label={label}
-        value={value}
-        onValueChange={onChange}
+        // A native Switch ignores aria-label.
+        accessibilityLabel={label}
+        value={isOn}
+        onValueChange={setIsOn}
         thumbColor={LIGHT_COLORS.surface}
         trackColor={{ false: colors.borderStrong, true: colors.positiveFill }}
       />

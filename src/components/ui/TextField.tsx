@@ -9,6 +9,7 @@ import { AppText } from './AppText';
 import { estimateTextWidth } from './estimateTextWidth';
 import { FieldFrame, type FieldLabelProps } from './FieldFrame';
 import { useFittedScale } from './useFittedScale';
+import { useOptimisticValue } from './useOptimisticValue';
 
 const FONT_SIZE = 16;
 const MINIMUM_FONT_SIZE = 11;
@@ -48,6 +49,7 @@ export function TextField(props: TextFieldProps): ReactElement {
     suffix,
     trailing,
     textVariant = 'rowTitle',
+    value,
     onChange,
     onFocus,
     onBlur,
@@ -56,11 +58,10 @@ export function TextField(props: TextFieldProps): ReactElement {
   const { colors, colorScheme } = useTheme();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
+  const [text, changeText] = useOptimisticValue(value, onChange);
   // A figure shrinks to fit; words scroll.
   const figureWidth =
-    textVariant === 'amount'
-      ? estimateTextWidth(`${prefix ?? ''}${inputProps.value} `, textVariant)
-      : 0;
+    textVariant === 'amount' ? estimateTextWidth(`${prefix ?? ''}${text} `, textVariant) : 0;
   const { scale, onLayout } = useFittedScale(figureWidth);
   const fontSize = Math.max(MINIMUM_FONT_SIZE, FONT_SIZE * scale);
   const { fontFamily } = TEXT_STYLES[textVariant];
@@ -90,7 +91,8 @@ export function TextField(props: TextFieldProps): ReactElement {
           maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
           placeholderTextColor={colors.textMuted}
           returnKeyType={inputProps.multiline ? 'default' : 'done'}
-          onChangeText={onChange}
+          value={text}
+          onChangeText={changeText}
           onFocus={() => {
             setIsFocused(true);
             onFocus?.();
