@@ -6,11 +6,8 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAXIMUM_CONTENT_WIDTH, SPACING } from '@/constants/layout';
+import { KEYBOARD_OFFSET, MAXIMUM_CONTENT_WIDTH, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/app/useTheme';
-
-/** Space between the caret and the keyboard, which keeps a field's error message visible. */
-const KEYBOARD_OFFSET = 64;
 
 export type ScreenScrollRef = KeyboardAwareScrollViewRef;
 

@@ -2,17 +2,18 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { SlideInDown } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAXIMUM_CONTENT_WIDTH, RADIUS, SPACING } from '@/constants/layout';
-import { MOTION } from '@/constants/motion';
 import { createThemedStyles } from '@/hooks/app/useTheme';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Row } from './Row';
+import { useScrollToFocusedField } from './useScrollToFocusedField';
+import { useSlideInStyle } from './useSlideInStyle';
 
 export interface SheetProps {
   title: string;
@@ -24,6 +25,8 @@ export interface SheetProps {
 export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const scrollProps = useScrollToFocusedField();
+  const slideInStyle = useSlideInStyle();
   const flingDown = Gesture.Fling()
     .direction(Directions.DOWN)
     .runOnJS(true)
@@ -38,8 +41,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
         <Animated.View
           role="dialog"
           aria-label={title}
-          entering={SlideInDown.duration(MOTION.sheetDurationMs)}
-          style={styles.sheet}
+
+          style={[styles.sheet, slideInStyle]}
         >
           <GestureDetector gesture={flingDown}>
             <Row justify="space-between" collapsable={false} style={styles.header}>
@@ -50,6 +53,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
             </Row>
           </GestureDetector>
           <ScrollView
+            {...scrollProps}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
           >
