@@ -1,8 +1,9 @@
-import { Appearance } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 
 import { nativeDeviceLock } from './app-lock/nativeDeviceLock';
 import { nativeConnectivity } from './connectivity/nativeConnectivity';
-import { NativeDatePicker } from './datePicker/NativeDatePicker';
+import { AndroidDatePicker } from './datePicker/AndroidDatePicker';
+import { IosDatePicker } from './datePicker/IosDatePicker';
 import { nativeFilePicker } from './filePicker/nativeFilePicker';
 import { nativeFileSharer } from './fileSharer/nativeFileSharer';
 import { createNativeImageStore } from './images/nativeImageStore';
@@ -15,7 +16,7 @@ export function createDeviceServices(): DeviceServices {
   return {
     appearance: Appearance,
     connectivity: nativeConnectivity,
-    DatePicker: NativeDatePicker,
+    DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker,
     deviceLock: nativeDeviceLock,
     filePicker: nativeFilePicker,
     fileSharer: nativeFileSharer,

@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 
-import type { CalendarDate } from '@/lib/dates/calendarDate';
+import { convertToLocalDate, type CalendarDate } from '@/lib/dates/calendarDate';
 
 export interface DatePickerProps {
   value: CalendarDate;
@@ -13,3 +13,21 @@ export interface DatePickerProps {
 
 /** Mounted beneath a date field while the field is open. */
 export type DatePicker = ComponentType<DatePickerProps>;
+
+interface NativeDateProps {
+  value: Date;
+  minimumDate?: Date;
+  maximumDate?: Date;
+}
+
+export function convertDateProps({
+  value,
+  minimumDate,
+  maximumDate,
+}: DatePickerProps): NativeDateProps {
+  return {
+    value: convertToLocalDate(value),
+    minimumDate: minimumDate ? convertToLocalDate(minimumDate) : undefined,
+    maximumDate: maximumDate ? convertToLocalDate(maximumDate) : undefined,
+  };
+}
