@@ -27,7 +27,11 @@ export function ChartLegend({ items }: { items: LegendItem[] }): ReactElement {
           style={value === undefined ? styles.inlineItem : styles.lineItem}
         >
           <View style={[styles.swatch, { backgroundColor: colors[color], opacity }]} />
-          <AppText variant="caption" color="textSecondary" style={styles.label}>
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            style={value !== undefined && styles.label}
+          >
             {label}
           </AppText>
           {value !== undefined && (
@@ -46,6 +50,7 @@ const styles = StyleSheet.create({
   inlineItem: { maxWidth: '100%', gap: 6 },
   lineItem: { width: '100%' },
   swatch: { width: 8, height: 8, borderRadius: 4 },
+  // In an inline item, Yoga would grow the item to a whole line.
   label: { flexGrow: 1 },
   value: { flexShrink: 0 },
 });
