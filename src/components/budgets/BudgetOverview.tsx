@@ -104,6 +104,6 @@ export function BudgetOverview({ budget, selection }: BudgetOverviewProps): Reac
 }
 
 const styles = StyleSheet.create({
-  picker: { zIndex: 1, marginVertical: -LABEL_PADDING },
+  picker: { flexShrink: 1, zIndex: 1, marginVertical: -LABEL_PADDING },
   label: { paddingVertical: LABEL_PADDING },
 });

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { createThemedStyles } from '@/hooks/app/useTheme';
 import type { PriceQuery } from '@/hooks/subscription/useSubscriptionPrice';
@@ -10,8 +11,11 @@ import { Row } from '../ui/Row';
 import { Skeleton } from '../ui/Skeleton';
 import { Surface } from '../ui/Surface';
 
+const MINIMUM_TITLE_WIDTH = 100;
+
 export function PriceCard({ priceQuery }: { priceQuery: PriceQuery }): ReactElement {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const { data: price, isPending, refetch } = priceQuery;
 
   if (isPending) return <Skeleton height={72} />;
@@ -31,7 +35,7 @@ export function PriceCard({ priceQuery }: { priceQuery: PriceQuery }): ReactElem
   return (
     <Surface style={styles.card}>
       <Row wraps accessible justify="space-between">
-        <Column style={styles.titles}>
+        <Column style={{ flexGrow: 1, flexBasis: MINIMUM_TITLE_WIDTH * fontScale }}>
           <AppText variant="headline">Monthly</AppText>
           <AppText variant="caption">Every feature. Cancel any time.</AppText>
         </Column>
@@ -48,5 +52,4 @@ export function PriceCard({ priceQuery }: { priceQuery: PriceQuery }): ReactElem
 
 const useStyles = createThemedStyles((colors) => ({
   card: { borderWidth: 1, borderColor: colors.primary },
-  titles: { flexGrow: 1, flexBasis: 100 },
 }));

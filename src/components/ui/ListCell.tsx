@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type AccessibilityProps } from 'react-native';
 
 import type { ColorToken, Tone } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
@@ -10,6 +10,8 @@ import { Icon, type IconName } from './Icon';
 import { LeadingIcon } from './LeadingIcon';
 import { Row } from './Row';
 import { Touchable } from './Touchable';
+
+const MINIMUM_TITLE_WIDTH = 92;
 
 export interface ListCellProps extends AccessibilityProps {
   title: string;
@@ -46,11 +48,12 @@ export function ListCell(props: ListCellProps): ReactElement {
     onPress,
     ...accessibilityProps
   } = props;
+  const flexBasis = MINIMUM_TITLE_WIDTH * useWindowDimensions().fontScale;
   const content = (
     <>
       {leading ?? (icon && <LeadingIcon icon={icon} tone={iconTone} />)}
       <View style={styles.body}>
-        <Column style={styles.titles}>
+        <Column style={[styles.titles, { flexBasis }]}>
           <AppText variant="rowTitle" color={titleColor} numberOfLines={3}>
             {title}
           </AppText>
@@ -104,5 +107,5 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: SPACING.sm,
   },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 92 },
+  titles: { flexGrow: 1, flexShrink: 1 },
 });

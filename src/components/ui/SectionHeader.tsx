@@ -7,6 +7,7 @@ import { AppText } from './AppText';
 import type { Action } from './controlTypes';
 import { PillButton } from './PillButton';
 import { Row } from './Row';
+import { useHasLargeText } from './useHasLargeText';
 
 export interface SectionHeaderProps {
   title: string;
@@ -15,8 +16,9 @@ export interface SectionHeaderProps {
 }
 
 export function SectionHeader({ title, caption, action }: SectionHeaderProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
-    <Row justify="space-between" style={styles.header}>
+    <Row wraps={hasLargeText} justify="space-between" style={styles.header}>
       <AppText variant="overline" role="heading">
         {title}
       </AppText>

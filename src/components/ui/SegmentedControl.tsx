@@ -8,6 +8,7 @@ import { createThemedStyles } from '@/hooks/app/useTheme';
 import { AppText } from './AppText';
 import type { SelectionProps } from './controlTypes';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from './useHasLargeText';
 
 /** Selects one of up to 4 options. `label` is for screen readers only. */
 export function SegmentedControl<Value extends string | number>(
@@ -15,8 +16,13 @@ export function SegmentedControl<Value extends string | number>(
 ): ReactElement {
   const { label, options, value, onChange } = props;
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, hasLargeText && styles.wrapping]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -29,7 +35,11 @@ export function SegmentedControl<Value extends string | number>(
               void Haptics.selectionAsync();
               onChange(option.value);
             }}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              { flexBasis: hasLargeText ? 'auto' : 0 },
+              isSelected && styles.selected,
+            ]}
           >
             <AppText
               variant="label"
@@ -52,8 +62,10 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.sheet,
     backgroundColor: colors.surfaceRaised,
   },
+  wrapping: { flexWrap: 'wrap' },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: 34,
     justifyContent: 'center',
     paddingHorizontal: SPACING.xs,

@@ -8,6 +8,7 @@ import { Column } from './Column';
 import { FigureText } from './FigureText';
 import { Row } from './Row';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from './useHasLargeText';
 
 export interface Stat {
   label: string;
@@ -16,15 +17,16 @@ export interface Stat {
   onPress?: () => void;
 }
 
-/** Two or three labelled figures in equal columns. */
+/** Two or three labelled figures in equal columns, at most two to a line with large text. */
 export function StatGroup({ stats }: { stats: Stat[] }): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
-    <Row align="flex-end">
+    <Row wraps={hasLargeText} align="flex-end">
       {stats.map(({ label, value, color, onPress }) => {
         const statProps = {
           accessible: true,
           'aria-label': `${label}, ${value}`,
-          style: styles.stat,
+          style: hasLargeText ? styles.largeStat : styles.stat,
         };
         const content = (
           <Column>
@@ -46,4 +48,7 @@ export function StatGroup({ stats }: { stats: Stat[] }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ stat: { flex: 1 } });
+const styles = StyleSheet.create({
+  stat: { flex: 1 },
+  largeStat: { flexGrow: 1, flexBasis: '40%' },
+});

@@ -9,6 +9,7 @@ import { AppText } from '../../ui/AppText';
 import { Column } from '../../ui/Column';
 import { PillButton } from '../../ui/PillButton';
 import { Row } from '../../ui/Row';
+import { useHasLargeText } from '../../ui/useHasLargeText';
 
 interface ListSummaryProps {
   totals: CurrencyTotal[];
@@ -25,10 +26,11 @@ export function ListSummary({
   onSelect,
 }: ListSummaryProps): ReactElement {
   const totalCount = sum(totals, (total) => total.transactionCount);
+  const hasLargeText = useHasLargeText();
   return (
     <Column aria-live="polite">
-      <Row>
-        <Column fills>
+      <Row wraps={hasLargeText}>
+        <Column fills={!hasLargeText}>
           <AppText variant="rowTitle">
             {formatCount(totalCount, isFiltered ? 'result' : 'transaction')}
           </AppText>
