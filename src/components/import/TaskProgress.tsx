@@ -27,7 +27,7 @@ export function TaskProgress({ children }: { children: ReactNode }): ReactNode {
   if (!task || !isSlow) return children;
   return (
     <>
-      <AppText variant="caption" align="center" aria-live="polite" aria-busy>
+      <AppText variant="caption" align="center" accessibilityLiveRegion="polite" aria-busy>
         {task.label}
       </AppText>
       <LinearProgress fraction={task.fraction} accessibilityLabel={task.label} />

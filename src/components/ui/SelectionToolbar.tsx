@@ -31,7 +31,7 @@ export function SelectionToolbar(props: SelectionToolbarProps): ReactElement {
         <Column fills>
           <AppText
             variant="headline"
-            aria-live="polite"
+            accessibilityLiveRegion="polite"
           >{`${formatNumber(selectedCount)} selected`}</AppText>
         </Column>
         {selectedCount < totalCount ? (

@@ -44,7 +44,7 @@ export function KeypadAmountField({
       <Column>
         <Touchable
           aria-label={`Amount, ${amountText}`}
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           onPress={() => {
             Keyboard.dismiss();
             onOpenKeypad();
