@@ -7,12 +7,17 @@ const SCRIPT_PATTERN = '\\.[jt]sx?$';
 const [babelTransformer, babelOptions] = transform[SCRIPT_PATTERN];
 const dynamicImportPlugin = require.resolve('./scripts/babel/convertDynamicImport');
 
-const sharedOptions = {
-  transform: {
+function createTransform(platform) {
+  const platformOptions = { ...babelOptions, caller: { ...babelOptions.caller, platform } };
+  return {
     ...transform,
-    [SCRIPT_PATTERN]: [babelTransformer, { ...babelOptions, plugins: [dynamicImportPlugin] }],
-    '\\.mjs$': [babelTransformer, babelOptions],
-  },
+    [SCRIPT_PATTERN]: [babelTransformer, { ...platformOptions, plugins: [dynamicImportPlugin] }],
+    '\\.mjs$': [babelTransformer, platformOptions],
+  };
+}
+
+const sharedOptions = {
+  transform: createTransform('ios'),
   modulePathIgnorePatterns: ['<rootDir>/dist/', '<rootDir>/dev/dist/'],
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
     pattern.replace('.pnpm|', `.pnpm|${UNTRANSPILED_PACKAGES.join('|')}|`),
@@ -41,5 +46,15 @@ const screenProject = {
   },
 };
 
+const androidScreenProject = {
+  ...screenProject,
+  displayName: 'android',
+  preset: 'jest-expo/android',
+  transform: createTransform('android'),
+};
+
 // With a cold cache, the first screen test of each worker also transforms every route.
-module.exports = { testTimeout: 300_000, projects: [domainProject, screenProject] };
+module.exports = {
+  testTimeout: 300_000,
+  projects: [domainProject, screenProject, androidScreenProject],
+};

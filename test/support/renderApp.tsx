@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
 
 import { ThemeProvider } from '@/components/app/ThemeProvider';
 import type { SqlWriter } from '@/data/database/database';
@@ -62,10 +63,11 @@ export async function fillField(label: string | RegExp, text: string): Promise<v
   await flushUpdates();
 }
 
-/** Selects the option with `value` in the iOS picker of a `SelectField`. */
+/** Selects the option with `value` in an `OptionPicker`, whose picker is in a sheet on iOS. */
 export async function selectOption(label: string, value: string | number): Promise<void> {
-  await pressControl(new RegExp(`^${label}, `));
+  const hasSheet = Platform.OS === 'ios';
+  if (hasSheet) await pressControl(new RegExp(`^${label}, `));
   const picker = screen.UNSAFE_getAllByProps({ prompt: label })[0];
   fireEvent(picker, 'valueChange', String(value));
-  await pressControl('Done');
+  await (hasSheet ? pressControl('Done') : flushUpdates());
 }

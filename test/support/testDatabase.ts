@@ -6,6 +6,19 @@ import { listRecords } from '@/data/records/readRecords';
 import type { IdentifiedRecord, RecordTable } from '@/data/records/recordTable';
 import { saveRecords } from '@/data/records/writeRecords';
 
+const STRING_OR_PLACEHOLDER_PATTERN = /'[^']*'|\?(\d*)/g;
+
+/** Makes each number parameter a REAL, as expo-sqlite binds it on iOS. */
+function convertNumbersToReal(sql: string, parameters: SqlValue[]): string {
+  let highestPosition = 0;
+  return sql.replace(STRING_OR_PLACEHOLDER_PATTERN, (token, digits?: string) => {
+    if (digits === undefined) return token;
+    const position = Number(digits) || highestPosition + 1;
+    highestPosition = Math.max(highestPosition, position);
+    return typeof parameters[position - 1] === 'number' ? `(${token} + 0.0)` : token;
+  });
+}
+
 /** Opens an in-memory SQLite database. */
 export async function openTestConnection(): Promise<SqlConnection> {
   const sqlite = new (await initSqlJs()).Database();
@@ -14,7 +27,10 @@ export async function openTestConnection(): Promise<SqlConnection> {
       sqlite.exec(sql);
     },
     async queryRows<Row>(sql: string, parameters: SqlValue[] = []): Promise<Row[]> {
-      const statement = sqlite.prepare(sql, parameters);
+      // Android binds a whole number as an INTEGER, as sql.js does.
+      const platformSql =
+        process.env.EXPO_OS === 'ios' ? convertNumbersToReal(sql, parameters) : sql;
+      const statement = sqlite.prepare(platformSql, parameters);
       try {
         const rows: Row[] = [];
         while (statement.step()) rows.push(statement.getAsObject() as Row);

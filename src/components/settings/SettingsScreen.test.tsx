@@ -49,7 +49,7 @@ test('drafts a support email with only the app and system versions', async () =>
   expect(composeAsync).toHaveBeenCalledWith({
     recipients: ['support@publisher.example'],
     subject: 'Longtally support',
-    body: '\r\n\r\nLongtally 1.0.0 (ios 26.1)',
+    body: `\r\n\r\nLongtally 1.0.0 (${Platform.OS} 26.1)`,
   });
 });
 
@@ -57,7 +57,7 @@ test('opens a mailto link when the composer is unavailable', async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   await contactSupport({ hasComposer: false });
   expect(openUrl).toHaveBeenCalledWith(
-    'mailto:support@publisher.example?subject=Longtally%20support&body=%0D%0A%0D%0ALongtally%201.0.0%20(ios%2026.1)',
+    `mailto:support@publisher.example?subject=Longtally%20support&body=%0D%0A%0D%0ALongtally%201.0.0%20(${Platform.OS}%2026.1)`,
   );
 });
 
