@@ -1,8 +1,11 @@
 import { goalFormSchema } from '@/lib/goals/goal';
 import { buildGoal, saveGoalWithAccount } from '@test/support/goalFixtures';
+import { buildHolding } from '@test/support/holdingFixtures';
 import { buildTransaction } from '@test/support/ledgerFixtures';
 import { openTestDatabase, readRecords } from '@test/support/testDatabase';
 
+import { holdingTable } from '../holdings/holdingTable';
+import { holdingSnapshotTable } from '../net-worth/holdingSnapshotTable';
 import { saveRecords } from '../records/writeRecords';
 import { transactionTable } from '../transactions/transactionTable';
 import { goalTable } from './goalTable';
@@ -44,6 +47,23 @@ test('does not count a deposit that is dated tomorrow', async () => {
   const goal = await applyWrite({}, async (writer) => {
     await saveRecords(writer, transactionTable, [
       buildTransaction({ date: '2027-03-19', amountCents: 10_000 }),
+    ]);
+    await markReachedGoals(writer, NOW);
+  });
+  expect(goal.achievedAt).toBeNull();
+});
+
+test('leaves a goal open on a device that has no quote for a linked holding yet', async () => {
+  const goal = await applyWrite({}, async (writer) => {
+    await saveRecords(writer, holdingTable, [buildHolding({ costBasisCents: 600_000 })]);
+    await saveRecords(writer, holdingSnapshotTable, [
+      {
+        id: 'account-1:2027-03',
+        accountId: 'account-1',
+        month: '2027-03',
+        valueCents: 400_000,
+        quoteDate: '2027-03-17',
+      },
     ]);
     await markReachedGoals(writer, NOW);
   });

@@ -1,25 +1,17 @@
 import { group } from 'd3-array';
 
 import { getMonthOfDate, type CalendarDate } from '@/lib/dates/calendarDate';
-import type { HoldingValue } from '@/lib/holdings/valueHolding';
 import {
   buildHoldingSnapshot,
-  canReplaceSnapshot,
+  shouldReplaceSnapshot,
   type HoldingSnapshot,
 } from '@/lib/net-worth/holdingSnapshot';
 
-import type { SqlReader, SqlWriter } from '../database/database';
+import type { SqlWriter } from '../database/database';
 import { listHoldingValues } from '../holdings/listHoldingValues';
-import { listRecords } from '../records/readRecords';
 import { saveRecords } from '../records/writeRecords';
 import { holdingSnapshotTable } from './holdingSnapshotTable';
-
-async function readValuesByAccountId(
-  reader: SqlReader,
-  today: CalendarDate,
-): Promise<Map<string, HoldingValue[]>> {
-  return group(await listHoldingValues(reader, today), ({ account }) => account.id);
-}
+import { listRevaluations } from './listRevaluations';
 
 function saveSnapshots(writer: SqlWriter, snapshots: HoldingSnapshot[]): Promise<void> {
   // One account with a mistyped quantity must not fail the transaction.
@@ -35,7 +27,8 @@ export async function recordEditedSnapshots(
   accountIds: ReadonlySet<string>,
   today: CalendarDate,
 ): Promise<void> {
-  const valuesByAccountId = await readValuesByAccountId(writer, today);
+  const holdingValues = await listHoldingValues(writer, today);
+  const valuesByAccountId = group(holdingValues, ({ account }) => account.id);
   const snapshots = [...accountIds].map((accountId) =>
     buildHoldingSnapshot(accountId, getMonthOfDate(today), valuesByAccountId.get(accountId) ?? []),
   );
@@ -47,22 +40,7 @@ export async function recordRevaluedSnapshots(
   writer: SqlWriter,
   today: CalendarDate,
 ): Promise<void> {
-  const month = getMonthOfDate(today);
-  const storedSnapshots = await listRecords(
-    writer,
-    holdingSnapshotTable,
-    'WHERE month <= ? ORDER BY month',
-    [month],
-  );
-  const latestByAccountId = new Map(storedSnapshots.map((stored) => [stored.accountId, stored]));
-
-  const snapshots = [...(await readValuesByAccountId(writer, today))]
-    .map(([accountId, holdingValues]) => buildHoldingSnapshot(accountId, month, holdingValues))
-    .filter((snapshot) => {
-      const latest = latestByAccountId.get(snapshot.accountId);
-      const isChanged =
-        snapshot.valueCents !== latest?.valueCents || snapshot.quoteDate !== latest.quoteDate;
-      return isChanged && canReplaceSnapshot(snapshot, latest);
-    });
+  const revaluations = await listRevaluations(writer, today);
+  const snapshots = revaluations.filter(shouldReplaceSnapshot).map(({ current }) => current);
   await saveSnapshots(writer, snapshots);
 }

@@ -39,15 +39,26 @@ export function buildHoldingSnapshot(
   };
 }
 
-/**
- * Whether `snapshot` may replace `stored` when no holding was edited. Quotes do not sync, so it
- * needs quotes from a later day. Values that use no quote are equal on every device.
- */
-export function canReplaceSnapshot(
-  snapshot: HoldingSnapshot,
-  stored: HoldingSnapshot | undefined,
-): boolean {
-  // Without `stored`, a snapshot that uses quotes may not have been pulled yet.
-  if (snapshot.quoteDate === null) return stored?.quoteDate === null;
-  return !stored?.quoteDate || snapshot.quoteDate > stored.quoteDate;
+/** An account's value on this device, with its latest snapshot, which any device may have written. */
+export interface Revaluation {
+  current: HoldingSnapshot;
+  stored: HoldingSnapshot | undefined;
+}
+
+function hasLaterQuotes(snapshot?: HoldingSnapshot, other?: HoldingSnapshot): boolean {
+  return (snapshot?.quoteDate ?? '') > (other?.quoteDate ?? '');
+}
+
+/** Whether this device lacks the quotes that another has used. Quotes do not sync. */
+export function hasOutdatedQuotes({ current, stored }: Revaluation): boolean {
+  return hasLaterQuotes(stored, current);
+}
+
+/** Whether `current` replaces `stored` when no holding was edited. */
+export function shouldReplaceSnapshot({ current, stored }: Revaluation): boolean {
+  // A value that uses no quote is equal on every device, and changes as interest accrues.
+  if (current.quoteDate === null && stored?.quoteDate === null) {
+    return current.valueCents !== stored.valueCents;
+  }
+  return hasLaterQuotes(current, stored);
 }
