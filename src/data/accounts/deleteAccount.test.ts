@@ -3,7 +3,7 @@ import { buildAccount, buildTransaction } from '@test/support/ledgerFixtures';
 import { openTestDatabase, readRecords } from '@test/support/testDatabase';
 
 import { holdingTable } from '../holdings/holdingTable';
-import { recordHoldingSnapshots } from '../net-worth/recordHoldingSnapshots';
+import { recordEditedSnapshots } from '../net-worth/recordHoldingSnapshots';
 import { RECORD_TABLES } from '../records/recordTables';
 import { saveRecords } from '../records/writeRecords';
 import { transactionTable } from '../transactions/transactionTable';
@@ -16,7 +16,7 @@ async function saveAccountWithRecords(writer, id) {
   await saveRecords(writer, transactionTable, [buildTransaction({ id, accountId: id })]);
   await saveRecords(writer, holdingTable, [buildHolding({ id, accountId: id })]);
   await setAccountBalance(writer, id, '2027-03-01', 500);
-  await recordHoldingSnapshots(writer, '2027-03-18', 'edit');
+  await recordEditedSnapshots(writer, new Set([id]), '2027-03-18');
 }
 
 test('deletes every record of the account and none of another', async () => {
