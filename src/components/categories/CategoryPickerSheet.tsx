@@ -52,7 +52,7 @@ export function CategoryPickerSheet(props: CategoryPickerSheetProps): ReactEleme
       ({ id, name, group }) =>
         groups.includes(group) && !excludedIds.includes(id) && includesFoldedText(name, searchText),
     );
-    if (matches.length === 0) return <AppText>No category matches. You can add a new one.</AppText>;
+    if (matches.length === 0) return <AppText>No matches. You can add it below.</AppText>;
     return (
       <CategoryChips
         role="radio"
