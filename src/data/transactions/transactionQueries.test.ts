@@ -92,6 +92,17 @@ test('ends a page with a whole day', async () => {
   expect(page.nextEndDate).toBe('2027-03-09');
 });
 
+test.each([1, 5])('a page of %i lines has a filter that totals every page', async (lineCount) => {
+  const database = await openTestLedger([SPLIT, { ...SPLIT, date: '2027-03-01' }, {}]);
+
+  const totals = await database.runQuery(async (reader) => {
+    const page = await loadTransactionPage(reader, { tags: ['party'] }, lineCount);
+    return listCurrencyTotals(reader, page.totalFilter);
+  });
+
+  expect(totals).toMatchObject([{ outflowCents: 1_400 }]);
+});
+
 test('totals each currency apart and counts a split once', async () => {
   expect(await listTotals([SPLIT, { amountCents: 250 }, { accountId: 'euro' }], {})).toEqual([
     { currency: 'USD', transactionCount: 2, inflowCents: 250, outflowCents: 1_000 },

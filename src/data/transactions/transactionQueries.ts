@@ -28,6 +28,8 @@ export interface TransactionPage {
   entries: TransactionEntry[];
   /** The `endDate` of the filter that gives the next page; `null` on the last page. */
   nextEndDate: CalendarDate | null;
+  /** Selects this page and those after it. The last page lists its ids, which saves a second search. */
+  totalFilter: ResolvedFilter;
 }
 
 /** Lists the transactions with the given ids, newest first. */
@@ -113,8 +115,13 @@ export async function loadTransactionPage(
   lineCount = PAGE_LINE_COUNT,
 ): Promise<TransactionPage> {
   const lines = await listNewestLines(reader, filter, lineCount);
-  if (lines.length < lineCount)
-    return { entries: await loadEntries(reader, lines), nextEndDate: null };
+  if (lines.length < lineCount) {
+    return {
+      entries: await loadEntries(reader, lines),
+      nextEndDate: null,
+      totalFilter: { ...filter, transactionIds: lines.map((line) => line.transactionId) },
+    };
+  }
 
   const lastDate = lines[lines.length - 1].date;
   const lastDayLines = await listMatchedLines(reader, {
@@ -128,6 +135,7 @@ export async function loadTransactionPage(
       lines.filter(({ date }) => date > lastDate).concat(lastDayLines),
     ),
     nextEndDate: addDaysToDate(lastDate, -1),
+    totalFilter: filter,
   };
 }
 

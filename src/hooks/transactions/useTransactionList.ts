@@ -6,6 +6,7 @@ import {
 } from '@tanstack/react-query';
 
 import { resolveFilter } from '@/data/transactions/duplicateQueries';
+import type { ResolvedFilter } from '@/data/transactions/filterCondition';
 import { loadTransactionPage, type TransactionPage } from '@/data/transactions/transactionQueries';
 import { listCurrencyTotals, type CurrencyTotal } from '@/data/transactions/transactionTotals';
 import { listDayItems, type DayListItem } from '@/lib/transactions/dayGroups';
@@ -14,10 +15,18 @@ import type { TransactionFilter } from '@/lib/transactions/transactionFilter';
 import { useServices } from '../app/useServices';
 import { useDatabaseQuery, type QueryResult } from '../database/useDatabaseQuery';
 
-export type TransactionPagesQuery = UseInfiniteQueryResult<DayListItem[]>;
+interface LoadedPages {
+  items: DayListItem[];
+  totalFilter: ResolvedFilter;
+}
 
-function selectDayItems({ pages }: InfiniteData<TransactionPage>): DayListItem[] {
-  return listDayItems(pages.flatMap((page) => page.entries));
+export type TransactionPagesQuery = UseInfiniteQueryResult<LoadedPages>;
+
+function mergePages({ pages }: InfiniteData<TransactionPage>): LoadedPages {
+  return {
+    items: listDayItems(pages.flatMap((page) => page.entries)),
+    totalFilter: pages[0].totalFilter,
+  };
 }
 
 /** Loads the list a page at a time. Every commit reloads the pages that have been loaded. */
@@ -31,15 +40,19 @@ export function useTransactionPages(filter: TransactionFilter): TransactionPages
       ),
     initialPageParam: filter.endDate,
     getNextPageParam: (page) => page.nextEndDate,
-    select: selectDayItems,
+    select: mergePages,
     placeholderData: keepPreviousData,
   });
 }
 
-export function useTransactionTotals(filter: TransactionFilter): QueryResult<CurrencyTotal[]> {
+/** Totals every page of `pagesQuery`, loaded or not. */
+export function useTransactionTotals(
+  pagesQuery: TransactionPagesQuery,
+): QueryResult<CurrencyTotal[]> {
+  const filter = pagesQuery.data?.totalFilter;
   return useDatabaseQuery(
     ['transactionTotals', filter],
-    async (reader) => listCurrencyTotals(reader, await resolveFilter(reader, filter)),
+    async (reader) => (filter ? listCurrencyTotals(reader, filter) : []),
     { keepsPreviousData: true },
   );
 }

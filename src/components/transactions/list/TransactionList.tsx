@@ -59,7 +59,7 @@ export function TransactionList({
   return (
     <FlashList
       ref={listRef}
-      data={query.data}
+      data={query.data?.items}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
@@ -72,7 +72,7 @@ export function TransactionList({
       showsVerticalScrollIndicator={false}
       ListHeaderComponent={header}
       ListFooterComponent={
-        <QueryView query={query}>{(items) => items.length === 0 && emptyState}</QueryView>
+        <QueryView query={query}>{({ items }) => items.length === 0 && emptyState}</QueryView>
       }
       ListFooterComponentStyle={styles.footer}
     />

@@ -44,7 +44,7 @@ export function TransactionListScreen({
   const [typedFilter, setTypedFilter] = useState(initialFilter);
   const filter = { ...typedFilter, text: useDebouncedValue(typedFilter.text, SEARCH_DELAY_MS) };
   const pagesQuery = useTransactionPages(filter);
-  const { data: totals = [] } = useTransactionTotals(filter);
+  const { data: totals = [] } = useTransactionTotals(pagesQuery);
   const selection = useTransactionSelection();
   const [isAdding, setIsAdding] = useState(false);
   const openImport = useOpenImport();
