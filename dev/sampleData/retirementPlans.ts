@@ -23,6 +23,7 @@ export function saveSamplePlans(writer: SqlWriter, today: CalendarDate): Promise
     balances: { taxable: 131_000, traditional: 449_000, roth: 60_000 },
     taxableCostBasisPct: 70,
     annualSavings: 30_000,
+    annualWages: 120_000,
     stockPct: 70,
     monthlySpend: 7_200,
     floorMonthly: 5_200,

@@ -37,5 +37,5 @@ function describeRemainder(requiredAmount: number, loggedAmount: number): string
 export function describeRmdProgress({ planned, actual }: WithdrawalYear): string | null {
   const rmd = roundToDollars(planned.rmdCents);
   if (rmd === 0) return null;
-  return `About ${formatDollars(rmd)} from traditional savings is required by law (RMD). ${describeRemainder(rmd, roundToDollars(actual.traditional))} Your account provider has the exact figure.`;
+  return `About ${formatDollars(rmd)} from traditional savings is required (RMD), by this plan’s estimate. ${describeRemainder(rmd, roundToDollars(actual.traditional))} Your account provider has the exact figure.`;
 }

@@ -53,10 +53,7 @@ export function FloorEffectCard({ savedPlan: { plan }, analysis }: AnalysisProps
             label="Longest run of cuts, typically"
             value={formatCount(floor.longestCutRun.p50, 'year')}
           />
-          <ValueRow
-            label="In 1 scenario of 10, at least"
-            value={formatCount(floor.longestCutRun.p90, 'year')}
-          />
+          <ValueRow label="Longest run, worst tenth" value={`${floor.longestCutRun.p90}+ years`} />
         </>
       )}
     </Surface>

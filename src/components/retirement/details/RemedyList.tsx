@@ -32,7 +32,11 @@ export function RemedyList({
   if (jobs.hasError) return <JobErrorBanner status={jobs} />;
 
   return (
-    <ListSection title="What would help" caption="After a bad start">
+    <ListSection
+      dividerInset={isNarrow ? 0 : undefined}
+      title="What would help"
+      caption="After a bad start"
+    >
       {remedies.map(({ field, title, changes }, index) => (
         <ChangeCell
           key={field}

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { formatDollars } from '@/lib/money/formatMoney';
-import { countWorkingYears } from '@/lib/retirement/engine/schedule';
 
 import { DollarInput } from '../../ui/DollarInput';
 import { GridRow } from '../../ui/GridRow';
@@ -39,11 +38,8 @@ export const CONTRIBUTIONS_SECTION: PlanSection = {
   icon: 'add-circle-outline',
   help: 'What you add each year until you retire, including any employer match.',
   fieldNames: ['annualSavings', 'savingsAllocationPct'],
-  summaryFieldNames: ['birthYear', 'retireAge'],
   isEssential: true,
-  formatSummary(plan) {
-    if (plan.annualSavings === 0) return '';
-    return `${formatDollars(plan.annualSavings)} a year${countWorkingYears(plan) === 0 ? ', if you work again' : ''}`;
-  },
+  formatSummary: ({ annualSavings }) =>
+    annualSavings > 0 ? `${formatDollars(annualSavings)} a year while working` : '',
   Fields: ContributionFields,
 };

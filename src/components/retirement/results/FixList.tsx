@@ -24,7 +24,11 @@ export function FixList({
   const applyChanges = useApplyPlanChanges(record);
   const isNarrow = useIsNarrowScreen();
   return (
-    <ListSection title="Ways to reach 80%" caption={describeFixChoice(fixes)}>
+    <ListSection
+      dividerInset={isNarrow ? 0 : undefined}
+      title="Ways to reach 80%"
+      caption={describeFixChoice(fixes)}
+    >
       {fixes.map((fix) => {
         const { field, value, successRate } = fix;
         const { title, detail, ...description } = describeFix(plan, fix);

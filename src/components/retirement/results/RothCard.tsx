@@ -69,12 +69,10 @@ export function RothCard({
             .
           </AppText>
           <AcaNotice plan={plan} />
-          {!onOpenDetails && (
-            <AppText variant="caption">
-              Amounts are medians of the scenarios that last both ways. Traditional savings left at
-              the end are taxed at {formatPercent(END_BALANCE_TAX_RATE)}.
-            </AppText>
-          )}
+          <AppText variant="caption">
+            Amounts are medians of the scenarios that last both ways. Traditional savings left at
+            the end are taxed at {formatPercent(END_BALANCE_TAX_RATE)}.
+          </AppText>
         </>
       }
       columnTitles={['', 'Without', 'With']}
