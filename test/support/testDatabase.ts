@@ -19,9 +19,9 @@ function convertNumbersToReal(sql: string, parameters: SqlValue[]): string {
   });
 }
 
-/** Opens an in-memory SQLite database. */
-export async function openTestConnection(): Promise<SqlConnection> {
-  const sqlite = new (await initSqlJs()).Database();
+/** Opens an in-memory SQLite database: an empty one, or a copy of the file in `fileBytes`. */
+export async function openTestConnection(fileBytes?: Uint8Array): Promise<SqlConnection> {
+  const sqlite = new (await initSqlJs()).Database(fileBytes);
   return {
     async executeScript(sql) {
       sqlite.exec(sql);
