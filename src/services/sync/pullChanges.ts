@@ -11,17 +11,26 @@ import type { SyncContext } from './syncContext';
 import { readSyncState, updateSyncState } from './syncState';
 import { verifyAccount } from './verifyAccount';
 
-/** Records per transaction. Screens read and write between transactions. */
+/** Records per SQL statement. */
 const MERGE_BATCH_SIZE = 2_000;
 
+/** Records per transaction, at most. Screens read and write between transactions. */
+const MAXIMUM_COMMIT_SIZE = 10_000;
+
+/** A commit rewrites more index pages as the tables grow, so later commits hold more records. */
+function getCommitSize(pulledCount: number): number {
+  return Math.min(MAXIMUM_COMMIT_SIZE, Math.max(MERGE_BATCH_SIZE, pulledCount / 5));
+}
+
 async function mergeRecords(context: SyncContext, records: CloudRecord[]): Promise<void> {
+  if (records.length === 0) return;
   const { database, storage, tables } = context;
   const { pushedSequence } = await readSyncState(storage);
-  for (const batch of splitIntoBatches(records, { maximumCount: MERGE_BATCH_SIZE })) {
-    await database.runTransaction((writer) =>
-      mergePulledRecords(writer, tables, batch, pushedSequence),
-    );
-  }
+  await database.runTransaction(async (writer) => {
+    for (const batch of splitIntoBatches(records, { maximumCount: MERGE_BATCH_SIZE })) {
+      await mergePulledRecords(writer, tables, batch, pushedSequence);
+    }
+  });
 }
 
 async function commitPages(context: SyncContext, pages: RecordPage[]): Promise<void> {
@@ -70,7 +79,9 @@ async function pullPages(
       recordCount += page.records.filter((record) => !isTombstone(record)).length;
       if (recordCount > 0) reportProgress?.(recordCount);
       const pendingCount = sum(pendingPages, ({ records }) => records.length);
-      if (pendingCount >= MERGE_BATCH_SIZE) await commitPages(context, pendingPages.splice(0));
+      if (pendingCount >= getCommitSize(recordCount)) {
+        await commitPages(context, pendingPages.splice(0));
+      }
     } while (page.hasMore);
   } finally {
     await commitPages(context, pendingPages);
