@@ -14,11 +14,13 @@ import { browserFilePicker } from './browserFilePicker';
 import { browserPhotoLibrary } from './browserPhotoLibrary';
 import { downloadFileSharer } from './downloadFileSharer';
 import { previewDeviceLock } from './previewDeviceLock';
+import { waitForDatabaseFiles } from './waitForDatabaseFiles';
 import { webWorkerThread } from './webWorkerThread';
 
 /** Loads Skia for the browser, and returns stand-ins for the phone's features. */
 export async function createPreviewServices(): Promise<DeviceServices> {
   addPreviewStyles();
+  await waitForDatabaseFiles();
   await LoadSkiaWeb({ locateFile: () => Asset.fromModule(canvasKitAsset).uri });
   return {
     appearance: browserAppearance,
