@@ -11,6 +11,7 @@ export default defineConfig({
   reporter: 'list',
   projects: [
     { name: 'e2e', testDir: 'test/browser/e2e' },
+    { name: 'benchmark', testDir: 'scripts/benchmarks/browser' },
     { name: 'screenshots', testDir: 'test/browser/screenshots', use: { deviceScaleFactor: 2 } },
   ],
   webServer: {
