@@ -1,6 +1,6 @@
 import type { Connectivity } from '@/services/connectivity/connectivity';
 
-export interface FakeConnectivity extends Connectivity {
+interface FakeConnectivity extends Connectivity {
   setOnline(isOnline: boolean): void;
 }
 

@@ -20,7 +20,7 @@ const FAKE_PRICES = {
   VXUS: '68.91',
 };
 
-export interface FakeQuoteSource extends QuoteSource {
+interface FakeQuoteSource extends QuoteSource {
   state: 'available' | 'refusing' | 'unresponsive';
   priceBySymbol: Record<string, string>;
   /** The age of each quote when it is returned. */

@@ -6,7 +6,7 @@ import type { ParseStatementResult } from '@/lib/statements/parseStatementFile';
 import type { StatementErrorCode } from '@/lib/statements/statementError';
 
 /** The output of `npm run parse-statement`, described in docs/statement-formats.md. */
-export interface ParseSummary {
+interface ParseSummary {
   transactionCount: number;
   totalCents: number;
   firstDate: string | null;

@@ -5,12 +5,12 @@ import { MAXIMUM_GRAPHIC_FONT_SCALE } from '@/constants/typography';
 
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
-import { BAR_WIDTH, type PlacedNode } from './sankeyLayout';
+import { BAR_WIDTH, type PositionedNode } from './sankeyLayout';
 
 const TEXT_PROPS = { maxFontSizeMultiplier: MAXIMUM_GRAPHIC_FONT_SCALE };
 
 interface SankeyLabelProps {
-  placed: PlacedNode;
+  placed: PositionedNode;
   isExpanded?: boolean;
 }
 

@@ -2,7 +2,7 @@ import { Path, RoundedRect } from '@shopify/react-native-skia';
 import { area, curveBumpX } from 'd3-shape';
 import type { ReactElement } from 'react';
 
-import { BAR_WIDTH, type PlacedNode, type RibbonStart } from './sankeyLayout';
+import { BAR_WIDTH, type PositionedNode, type RibbonStart } from './sankeyLayout';
 
 const MINIMUM_BAR_HEIGHT = 3;
 const MINIMUM_RIBBON_HEIGHT = 1;
@@ -10,7 +10,7 @@ const MINIMUM_RIBBON_HEIGHT = 1;
 const BAR_INSET = 1;
 
 interface SankeyMarkProps {
-  placed: PlacedNode;
+  placed: PositionedNode;
   color: string;
   ribbonOpacity?: number;
 }

@@ -46,7 +46,7 @@ export interface RibbonStart {
   curveX: number;
 }
 
-export interface PlacedNode {
+export interface PositionedNode {
   node: SankeyNode;
   x: number;
   bar: Span;
@@ -59,9 +59,9 @@ export interface PlacedNode {
 interface SankeyLayout {
   height: number;
   columnXs: number[];
-  sources: PlacedNode[];
-  destinations: PlacedNode[];
-  branchNodes: PlacedNode[];
+  sources: PositionedNode[];
+  destinations: PositionedNode[];
+  branchNodes: PositionedNode[];
 }
 
 function getBottom({ top, height }: Span): number {
@@ -85,9 +85,9 @@ function getRowHeight({ height }: Span): number {
 /** Gives each node a row with room for its bar and its label, starting at `column.top`. */
 function stackNodes(
   nodes: SankeyNode[],
-  parent: Pick<PlacedNode, 'x' | 'bar'>,
+  parent: Pick<PositionedNode, 'x' | 'bar'>,
   column: { x: number; top: number; width: number; curveX: number },
-): PlacedNode[] {
+): PositionedNode[] {
   const parts = divideSpan(parent.bar, nodes);
   return parts.map((part, index) => {
     const top = column.top + sum(parts.slice(0, index), getRowHeight);
@@ -107,19 +107,19 @@ function measureStackHeight(nodes: SankeyNode[], parentHeight: number): number {
 }
 
 /** The first source is labelled above the trunk, and the others beneath it. */
-function placeSources(nodes: SankeyNode[], trunk: Span, width: number): PlacedNode[] {
+function positionSources(nodes: SankeyNode[], trunk: Span, width: number): PositionedNode[] {
   return divideSpan(trunk, nodes).map((bar, index) => {
     const top = (index === 0 ? trunk.top : getBottom(trunk)) + (index - 1) * SOURCE_LABEL_HEIGHT;
     return { node: nodes[index], x: 0, bar, label: { top, height: SOURCE_LABEL_HEIGHT, width } };
   });
 }
 
-function placeBranch(
+function positionBranch(
   nodes: SankeyNode[],
-  parent: PlacedNode,
+  parent: PositionedNode,
   x: number,
   chartWidth: number,
-): PlacedNode[] {
+): PositionedNode[] {
   const centeredTop =
     parent.bar.top + (parent.bar.height - measureStackHeight(nodes, parent.bar.height)) / 2;
   // The ribbons part after the parent's label, so they do not cross the neighboring labels.
@@ -133,7 +133,7 @@ function placeBranch(
 }
 
 /** Ends a destination's label at the branch column when a branch label is beside it. */
-function avoidBranch(placed: PlacedNode, branchNodes: PlacedNode[]): PlacedNode {
+function avoidBranch(placed: PositionedNode, branchNodes: PositionedNode[]): PositionedNode {
   const neighbor = branchNodes.find(
     ({ label }) => label.top < getBottom(placed.label) && placed.label.top < getBottom(label),
   );
@@ -158,14 +158,14 @@ export function calculateSankeyLayout(
     height: TRUNK_HEIGHT,
   };
 
-  const placedSources = placeSources(sources, trunk, destinationX);
+  const placedSources = positionSources(sources, trunk, destinationX);
   const placedDestinations = stackNodes(
     destinations,
     { x: 0, bar: trunk },
     { x: destinationX, top: 0, width: width - destinationX, curveX: BAR_WIDTH },
   );
   const parent = placedDestinations.find(({ node }) => node.key === branch?.parentKey);
-  const branchNodes = branch && parent ? placeBranch(branch.nodes, parent, branchX, width) : [];
+  const branchNodes = branch && parent ? positionBranch(branch.nodes, parent, branchX, width) : [];
   const labelBottoms = [...placedSources, ...placedDestinations, ...branchNodes].map(({ label }) =>
     getBottom(label),
   );

@@ -15,7 +15,7 @@ export const RATE_AXIS: ChartAxis = { formatValue: (rate) => formatPercent(rate)
 /** Colors of the lines of a chart, in order. */
 export const SERIES_COLORS: ColorToken[] = ['series1', 'series2', 'series3', 'series4', 'series5'];
 
-export interface LabelledSeries extends ChartSeries {
+interface LabelledSeries extends ChartSeries {
   label: string;
 }
 

@@ -1,12 +1,12 @@
 import { group } from 'd3-array';
 
+import { parseJson } from '@/lib/records/parseJson';
 import {
   isTombstone,
   RECORD_FORMAT_VERSION,
   selectLatestVersions,
   type CloudRecord,
 } from '@/lib/sync/cloudRecord';
-import { parseJson } from '@/lib/sync/parseJson';
 import { resolvePulledRecord, type Resolution } from '@/lib/sync/resolvePulledRecord';
 
 import type { SqlWriter } from '../database/database';

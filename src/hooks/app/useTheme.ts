@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { DARK_COLORS, LIGHT_COLORS, type ThemeColors } from '@/constants/colors';
 
-export interface Theme {
+interface Theme {
   colorScheme: 'dark' | 'light';
   colors: ThemeColors;
 }

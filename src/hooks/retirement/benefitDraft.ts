@@ -5,7 +5,7 @@ import { calculateBenefitFactor } from '@/lib/tax/socialSecurity';
 
 import type { Draft } from '../forms/useSchemaForm';
 
-export type EarnerDraft = Draft<NonNullable<PlanInputs['spouse']>>;
+type EarnerDraft = Draft<NonNullable<PlanInputs['spouse']>>;
 
 export function hasClaimedBenefit(
   { birthYear, ssClaimAge }: EarnerDraft,

@@ -17,7 +17,7 @@ export interface JobStatus {
   retryJobs: () => void;
 }
 
-export interface JobResults<Name extends JobName> extends JobStatus {
+interface JobResults<Name extends JobName> extends JobStatus {
   /** One per request; `undefined` until its job finishes. */
   results: (JobResult<Name> | undefined)[];
 }

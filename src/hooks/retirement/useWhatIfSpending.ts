@@ -14,7 +14,7 @@ import { useSpendingCurve } from './useSpendingCurve';
 const STEPS_PER_POINT = 5;
 const DRAG_POSITIONS_PER_POINT = 20;
 
-export interface WhatIfSpending extends JobStatus {
+interface WhatIfSpending extends JobStatus {
   domain: [number, number];
   points: SpendingPoint[];
   isComplete: boolean;

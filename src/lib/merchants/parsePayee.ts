@@ -1,7 +1,7 @@
 import { foldText } from '../transactions/foldText';
 import { isReferenceToken, tokenizePayee } from './payeeNoise';
 
-export interface ParsedPayee {
+interface ParsedPayee {
   /** The name to display, such as `Larkmoor Grocery`. */
   displayName: string;
   /** The merchant's normalized name. It is empty when the payee names none, as in `CHECK 1042`. */

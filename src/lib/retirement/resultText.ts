@@ -1,13 +1,12 @@
 import { formatDollars } from '@/lib/money/formatMoney';
 
 import type { BaseResults } from './analysis/baseResults';
+import { EARLY_YEAR_COUNT } from './analysis/downMarket';
 import type { ShortfallResults } from './analysis/shortfall';
 import type { SimulationPlan } from './plan';
 import { countRetirementYears, hasRetired } from './planFigures';
 import { countPointChange, getSuccessPercent } from './successDisplay';
 
-/** The down-market deciles rank the paths by at most this many retirement years. */
-const MAXIMUM_EARLY_YEAR_COUNT = 5;
 /** The arithmetic mean of the stock returns in the historical data, rounded. */
 const HISTORICAL_STOCK_MEAN_PCT = 12;
 
@@ -20,7 +19,7 @@ export function describeSuccess(successRate: number, endAge: number): string {
 
 /** Names the years whose returns define a down market. */
 export function describeEarlyYears(plan: SimulationPlan): string {
-  const yearCount = Math.min(MAXIMUM_EARLY_YEAR_COUNT, countRetirementYears(plan));
+  const yearCount = Math.min(EARLY_YEAR_COUNT, countRetirementYears(plan));
   if (yearCount === 1) return hasRetired(plan) ? 'the current year' : 'your first retired year';
   return hasRetired(plan) ? `the next ${yearCount} years` : `your first ${yearCount} retired years`;
 }

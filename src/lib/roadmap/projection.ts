@@ -7,7 +7,7 @@ import { calculateYearlyBudget, type YearlyBudget } from './yearlyBudget';
 export const PROJECTION_MONTH_COUNT = 120;
 
 /** Today's position, which every column starts from. */
-export interface StartingPosition {
+interface StartingPosition {
   year: number;
   netWorthCents: number;
   /** Cash and investments: the part of net worth that earns the return. */

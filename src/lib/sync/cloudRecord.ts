@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { parseJson } from './parseJson';
+import { parseJson } from '../records/parseJson';
 
 /** Increase it when a released record schema changes, so that older apps leave the records alone. */
 export const RECORD_FORMAT_VERSION = 1;

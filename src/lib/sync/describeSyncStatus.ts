@@ -23,10 +23,7 @@ const SIGNED_OUT_DESCRIPTIONS: Record<CloudProvider, SyncDescription> = {
   },
 };
 
-export function describeSyncProblem(
-  problem: SyncProblem,
-  provider: CloudProvider,
-): SyncDescription {
+function describeSyncProblem(problem: SyncProblem, provider: CloudProvider): SyncDescription {
   const descriptions: Record<SyncProblem, SyncDescription> = {
     slow: {
       title: `${provider} is slow right now`,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { getFirstDateOfMonth, getLastDateOfMonth, type CalendarMonth } from '../dates/calendarDate';
 import { calendarDateSchema } from '../records/fieldSchemas';
-import { parseJson } from '../sync/parseJson';
+import { parseJson } from '../records/parseJson';
 
 /** In `categoryIds`, selects the lines that have no category and are not transfers. */
 export const UNCATEGORIZED_ID = 'uncategorized';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { parseJson } from '@/lib/sync/parseJson';
+import { parseJson } from '@/lib/records/parseJson';
 
 const STORAGE_KEY = 'sync';
 

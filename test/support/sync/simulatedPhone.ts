@@ -7,7 +7,7 @@ import type { TestCloud, WrapBoundary } from './testClouds';
 import { createTestDevice, type TestDevice } from './testDevice';
 
 /** A phone whose app stops before every SQL statement, storage call and cloud request. */
-export interface SimulatedPhone {
+interface SimulatedPhone {
   app: TestDevice;
   /** Lets one waiting call run. Returns `false` when the app is idle. */
   runNextCall(): Promise<boolean>;

@@ -24,7 +24,7 @@ export const CLOUD_FAULTS = [
 ] as const;
 
 /** The record that the `rejected` fault refuses. Drive refuses whole uploads instead. */
-export const REFUSED_RECORD_ID = 'record-0';
+const REFUSED_RECORD_ID = 'record-0';
 
 /** Wraps the object through which a store reaches the outside, to inject crashes. */
 export type WrapBoundary = <Boundary extends object>(boundary: Boundary) => Boundary;

@@ -7,7 +7,7 @@ import { solveSustainableSpending } from './spending';
 import { getPercentile, listIndexes } from './statistics';
 import { calculateSuccessRate } from './successRate';
 
-const EARLY_YEAR_COUNT = 5;
+export const EARLY_YEAR_COUNT = 5;
 const DECILE_COUNT = 10;
 
 /** Paths in ten groups by their return early in retirement, worst first. */

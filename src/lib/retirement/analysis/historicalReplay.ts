@@ -19,7 +19,7 @@ export interface HistoricalRun {
   failureAge: number | null;
 }
 
-export interface HistoricalResults {
+interface HistoricalResults {
   successRate: number;
   startYears: number[];
   failedStartYears: number[];

@@ -8,7 +8,7 @@ export const PILOT_PATH_COUNT = 400;
 /** About 2 standard errors of a success rate near 85% over PILOT_PATH_COUNT paths. */
 const PILOT_RATE_MARGIN = 0.04;
 
-export interface SearchRange {
+interface SearchRange {
   minimum: number;
   maximum: number;
   start: number;
@@ -22,10 +22,7 @@ export interface LevelSolution {
 }
 
 /** Returns an accepted integer whose successor is rejected, or `minimum - 1` if none is found. */
-export function findHighestAccepted(
-  range: SearchRange,
-  isAccepted: (level: number) => boolean,
-): number {
+function findHighestAccepted(range: SearchRange, isAccepted: (level: number) => boolean): number {
   const { minimum, maximum } = range;
   let highestAccepted = minimum - 1;
   let lowestRejected = maximum + 1;

@@ -7,7 +7,7 @@ import { getSuccessRate, type PathOutcomes } from './pathOutcomes';
 import { solveLevel, type LevelSolution } from './solveLevel';
 import { MAXIMUM_MONTHLY_SPEND, SUSTAINABLE_SUCCESS_RATE, TARGET_SUCCESS_RATE } from './targets';
 
-export interface SpendingResults {
+interface SpendingResults {
   sustainableMonthlySpend: number | null;
   /** `null` when the plan needs no fix. */
   spendingFix: Fix | null;

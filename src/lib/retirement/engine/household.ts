@@ -8,7 +8,7 @@ import type { PlanInputs } from '../plan';
 type Earner = Pick<PlanInputs, 'birthYear' | 'ssClaimAge' | 'ssMonthlyAtFRA'>;
 
 /** The people of a plan in one calendar year. */
-export interface Household {
+interface Household {
   filingStatus: FilingStatus;
   /** The age of each living person. */
   ages: number[];

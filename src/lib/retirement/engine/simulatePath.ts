@@ -8,7 +8,7 @@ import { createPathState, type PathState } from './pathState';
 import type { ScheduledYear } from './schedule';
 import { solveWithdrawal } from './withdrawals';
 
-export type YearObserver = (state: PathState, yearIndex: number) => void;
+type YearObserver = (state: PathState, yearIndex: number) => void;
 
 /** Steps 2 to 6. Returns `false` when the accounts cannot cover the year. */
 function settleYear(state: PathState, year: ScheduledYear, isStockLoss: boolean): boolean {

@@ -1,7 +1,7 @@
 import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import { z } from 'zod';
 
-import { parseJson } from '@/lib/sync/parseJson';
+import { parseJson } from '@/lib/records/parseJson';
 import { SyncError } from '@/lib/sync/syncError';
 import type { SyncProblem } from '@/lib/sync/syncStatus';
 
