@@ -28,8 +28,19 @@ export function UnbudgetedSection({
     { label: 'Not budgeted', totalCents: sumCents(unbudgeted) },
     currency,
   );
+
+  function openCategories(categoryIds: string[]): void {
+    openTotalTransactions('spending', buildSingleMonthRange(month), { categoryIds });
+  }
+
   return (
-    <ListSection title={title}>
+    <ListSection
+      title={title}
+      action={{
+        label: 'See all',
+        onPress: () => openCategories(unbudgeted.map(({ category }) => category.id)),
+      }}
+    >
       {unbudgeted.map((total) => {
         const { category, amountCents } = total;
         const isUncategorized = category.group === 'uncategorized';
@@ -50,11 +61,7 @@ export function UnbudgetedSection({
                 />
               )
             }
-            onPress={() =>
-              openTotalTransactions('spending', buildSingleMonthRange(month), {
-                categoryIds: [category.id],
-              })
-            }
+            onPress={() => openCategories([category.id])}
           />
         );
       })}

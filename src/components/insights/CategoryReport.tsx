@@ -19,7 +19,13 @@ export function CategoryReport({ report }: { report: Report }): ReactElement {
     if (totals.length === 0) return null;
     const totalCents = sumCents(totals);
     return (
-      <ListSection title={title} caption={formatCents(totalCents, { currency })}>
+      <ListSection
+        title={title}
+        action={{
+          label: formatCents(totalCents, { currency }),
+          onPress: () => openTotalTransactions(kind, report.range),
+        }}
+      >
         {totals.map((total) => (
           <CategoryCell
             key={total.category.id}

@@ -47,7 +47,7 @@ export function FlowDiagram({ flow, onShowList }: FlowDiagramProps): ReactElemen
   const selected =
     destinations.find(({ key }) => key === selectedKey) ?? destinations.find(hasTaggedSpending);
 
-  function getPressHandler(node: FlowNode): (() => void) | undefined {
+  function getPressHandler(node: FlowNode): () => void {
     if (node.type === 'other') return isExpanded ? onShowList : () => setIsExpanded(true);
     if (node.tags && node !== selected) return () => setSelectedKey(node.key);
     return createOpenHandler(node, flow.month);

@@ -3,9 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { MINIMUM_TOUCH_SIZE, SPACING } from '@/constants/layout';
 import { useHomeCurrency } from '@/hooks/currencies/useHomeCurrency';
+import { openTotalTransactions } from '@/hooks/spending/openTotalTransactions';
 import { hasTaggedSpending, type FlowNode, type MoneyFlow } from '@/lib/money-flow/moneyFlow';
 import { formatCents } from '@/lib/money/formatMoney';
 import { sumCents } from '@/lib/spending/cashFlow';
+import { buildSingleMonthRange } from '@/lib/spending/monthRange';
 
 import { getCategoryIcon } from '../categories/getCategoryIcon';
 import { AppText } from '../ui/AppText';
@@ -32,7 +34,13 @@ export function FlowList({ flow }: { flow: MoneyFlow }): ReactElement {
 
   function renderSection(title: string, nodes: FlowNode[]): ReactElement {
     return (
-      <ListSection title={title} caption={formatCents(sumCents(nodes), { currency })}>
+      <ListSection
+        title={title}
+        action={{
+          label: formatCents(sumCents(nodes), { currency }),
+          onPress: () => openTotalTransactions('cashFlow', buildSingleMonthRange(flow.month)),
+        }}
+      >
         {nodes.map((node) => (
           <View key={node.key}>
             <ListCell

@@ -50,6 +50,13 @@ test.each([
   expect(screen.getByText(expectedTotal)).toBeVisible();
 });
 
+test('opens all income and spending from Saved', async () => {
+  await renderApp('/money-flow', { seedDatabase });
+  await pressControl('Show as list');
+  await pressControl('Saved, $550');
+  expect(screen.getByText('4 results')).toBeVisible();
+});
+
 test('steps to the previous month', async () => {
   await renderApp('/money-flow', { seedDatabase });
   await pressControl('Previous month');

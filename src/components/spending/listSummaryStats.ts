@@ -4,7 +4,7 @@ import type { MonthRange } from '@/lib/spending/monthRange';
 
 import type { Stat } from '../ui/StatGroup';
 
-/** Lists income, spending and their difference. The first two open their transactions. */
+/** Lists income, spending and their difference. Each opens its transactions. */
 export function listSummaryStats(
   { incomeCents, spendingCents, savedCents }: CashFlowSummary,
   range: MonthRange,
@@ -25,6 +25,7 @@ export function listSummaryStats(
       label: savedCents < 0 ? 'From savings' : 'Saved',
       value: formatAmount(Math.abs(savedCents)),
       color: savedCents > 0 ? 'positive' : undefined,
+      onPress: () => openTotalTransactions('cashFlow', range),
     },
   ];
 }

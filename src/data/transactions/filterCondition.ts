@@ -90,7 +90,9 @@ export function buildFilterCondition(filter: ResolvedFilter): SqlCondition {
     ...parseSearchTerms(text).map(buildTermCondition),
     buildCategoryCondition(categoryIds),
     filter.payees && compareWithList('payee', filter.payees),
-    compareWithValue('kind = ?', filter.kind),
+    filter.kind === 'cashFlow'
+      ? createCondition('NOT isTransfer')
+      : compareWithValue('kind = ?', filter.kind),
   ]);
   return condition || createCondition('true');
 }

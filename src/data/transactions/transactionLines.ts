@@ -77,8 +77,8 @@ const KIND_SQL = `
  *
  * - `amountCents` and `tags` (a JSON array) are the line's; `currency` is the account's.
  * - `categoryId` and `categoryGroup` are NULL when there is no category or it was deleted.
- * - `kind` is a `LineKind`. A refund is `spending` with a positive amount. An uncategorized inflow
- *   is `income`, except on a credit card, where it is a refund.
+ * - `kind` is `spending`, `income` or `transfer`. A refund is `spending` with a positive amount.
+ *   An uncategorized inflow is `income`, except on a credit card, where it is a refund.
  * - `isTransfer` is 1 when `kind` is `transfer`.
  */
 export const TRANSACTION_LINES_SQL = `

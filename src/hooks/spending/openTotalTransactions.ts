@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
 
-import type { CashFlowKind } from '@/lib/spending/cashFlow';
 import type { MonthRange } from '@/lib/spending/monthRange';
 import { buildTotalFilter, type TotalScope } from '@/lib/spending/totalFilter';
-import { buildTransactionsLink } from '@/lib/transactions/transactionFilter';
+import { buildTransactionsLink, type KindFilter } from '@/lib/transactions/transactionFilter';
 
 /** Opens the list of the transactions behind a total. */
 export function openTotalTransactions(
-  kind: CashFlowKind,
+  kind: KindFilter,
   range: MonthRange,
   scope?: TotalScope,
 ): void {

@@ -1,12 +1,15 @@
-import { buildMonthFilter, type TransactionFilter } from '../transactions/transactionFilter';
-import type { CashFlowKind } from './cashFlow';
+import {
+  buildMonthFilter,
+  type KindFilter,
+  type TransactionFilter,
+} from '../transactions/transactionFilter';
 import type { MonthRange } from './monthRange';
 
 export type TotalScope = Pick<TransactionFilter, 'categoryIds' | 'tags' | 'isUntagged' | 'payees'>;
 
 /** Returns the filter that selects the transactions behind a total of the cash flow. */
 export function buildTotalFilter(
-  kind: CashFlowKind,
+  kind: KindFilter,
   { firstMonth, lastMonth }: MonthRange,
   scope?: TotalScope,
 ): TransactionFilter {

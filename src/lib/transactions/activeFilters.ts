@@ -3,7 +3,7 @@ import type { CalendarDate } from '../dates/calendarDate';
 import { formatAmountFilter, formatDateFilter, formatNameList } from './filterLabels';
 import { formatTags } from './tags';
 import { NO_PAYEE_LABEL } from './transaction';
-import { UNCATEGORIZED_ID, type LineKind, type TransactionFilter } from './transactionFilter';
+import { UNCATEGORIZED_ID, type KindFilter, type TransactionFilter } from './transactionFilter';
 
 type FilterName =
   'Payee' | 'Date' | 'Account' | 'Category' | 'Tag' | 'Amount' | 'Kind' | 'Import' | 'Duplicates';
@@ -27,10 +27,11 @@ interface LabelContext {
   currency: string;
 }
 
-const KIND_LABELS: Record<LineKind, string> = {
+const KIND_LABELS: Record<KindFilter, string> = {
   spending: 'Spending',
   income: 'Income',
   transfer: 'Transfers',
+  cashFlow: 'Income and spending',
 };
 
 function formatRecordNames(

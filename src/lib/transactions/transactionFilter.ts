@@ -7,9 +7,10 @@ import { parseJson } from '../records/parseJson';
 /** In `categoryIds`, selects the lines that have no category and are not transfers. */
 export const UNCATEGORIZED_ID = 'uncategorized';
 
-const lineKindSchema = z.enum(['spending', 'income', 'transfer']);
+/** `cashFlow` selects both income and spending. */
+const kindFilterSchema = z.enum(['spending', 'income', 'transfer', 'cashFlow']);
 
-export type LineKind = z.infer<typeof lineKindSchema>;
+export type KindFilter = z.infer<typeof kindFilterSchema>;
 
 /** A route parameter holds a list as comma-separated text; ids and tags contain no comma. */
 const listParameterSchema = z
@@ -46,7 +47,7 @@ const filterParametersSchema = z.object({
   minimumCents: makeOptional(centsParameterSchema),
   /** Inclusive bound of the transaction's amount without its sign. */
   maximumCents: makeOptional(centsParameterSchema),
-  kind: makeOptional(lineKindSchema),
+  kind: makeOptional(kindFilterSchema),
   importBatchId: makeOptional(z.string()),
   isPossibleDuplicate: makeOptional(z.stringbool()),
 });
