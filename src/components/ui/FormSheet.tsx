@@ -1,9 +1,9 @@
 import * as Haptics from 'expo-haptics';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
 import type { SchemaForm } from '@/hooks/forms/useSchemaForm';
-import { showSnackbar } from '@/stores/snackbarStore';
+import { dismissSnackbar, showSnackbar } from '@/stores/snackbarStore';
 
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
@@ -26,6 +26,9 @@ export function FormSheet<Values extends FieldValues>(props: FormSheetProps<Valu
   const { title, form, onSave, onClose, saveLabel = 'Save', savedMessage, deleteAction } = props;
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const [hasFailedSubmit, setHasFailedSubmit] = useState(false);
+
+  // An earlier message would cover the form's last fields.
+  useEffect(() => dismissSnackbar(), []);
 
   async function saveValues(values: Values): Promise<void> {
     const { isSaved } = await onSave(values);

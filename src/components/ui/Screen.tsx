@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import {
   KeyboardAwareScrollView,
+  KeyboardStickyView,
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -36,6 +37,7 @@ export function Screen(props: ScreenProps): ReactElement {
   } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
   const bottomInset = isTabRoot ? 0 : insets.bottom;
   const contentInset = footer ? 0 : bottomInset;
 
@@ -46,7 +48,7 @@ export function Screen(props: ScreenProps): ReactElement {
         <KeyboardAwareScrollView
           {...scrollProps}
           ref={scrollRef}
-          bottomOffset={KEYBOARD_OFFSET}
+          bottomOffset={KEYBOARD_OFFSET + (footer ? footerHeight : 0)}
           keyboardShouldPersistTaps="handled"
         >
           <View style={[styles.column, { paddingBottom: contentInset + SPACING.xl }]}>
@@ -57,9 +59,14 @@ export function Screen(props: ScreenProps): ReactElement {
         <View style={[styles.column, { flex: 1, paddingBottom: contentInset }]}>{children}</View>
       )}
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: bottomInset + SPACING.md }]}>
+        <KeyboardStickyView
+          enabled={!isTabRoot}
+          offset={{ opened: bottomInset }}
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height - bottomInset)}
+          style={[styles.footer, { paddingBottom: bottomInset + SPACING.md }]}
+        >
           <View style={styles.column}>{footer}</View>
-        </View>
+        </KeyboardStickyView>
       ) : null}
     </View>
   );

@@ -14,7 +14,7 @@ import { Icon } from './Icon';
 import { PillButton } from './PillButton';
 
 /** Clears the tab bar and a screen's footer. */
-const BOTTOM_OFFSET = 88;
+const BOTTOM_OFFSET = 112;
 
 /** Displays the message passed to `showSnackbar`. */
 export function Snackbar(): ReactElement | null {
