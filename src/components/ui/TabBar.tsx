@@ -22,32 +22,30 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const styles = useStyles();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {TABS.filter(({ routeName }) => state.routeNames.includes(routeName)).map(
-        ({ routeName, label, icon }) => {
-          const isSelected = state.routes[state.index].name === routeName;
-          const color = isSelected ? 'textPrimary' : 'textMuted';
-          return (
-            <Touchable
-              key={routeName}
-              role="tab"
-              aria-label={label}
-              aria-selected={isSelected}
-              onPress={() => navigation.navigate(routeName)}
-              style={styles.tab}
+      {TABS.map(({ routeName, label, icon }) => {
+        const isSelected = state.routes[state.index].name === routeName;
+        const color = isSelected ? 'textPrimary' : 'textMuted';
+        return (
+          <Touchable
+            key={routeName}
+            role="tab"
+            aria-label={label}
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(routeName)}
+            style={styles.tab}
+          >
+            <Icon name={isSelected ? icon : `${icon}-outline`} size={23} color={color} />
+            <AppText
+              variant="captionBold"
+              color={color}
+              maxFontSizeMultiplier={MAXIMUM_GRAPHIC_FONT_SCALE}
+              style={styles.label}
             >
-              <Icon name={isSelected ? icon : `${icon}-outline`} size={23} color={color} />
-              <AppText
-                variant="captionBold"
-                color={color}
-                maxFontSizeMultiplier={MAXIMUM_GRAPHIC_FONT_SCALE}
-                style={styles.label}
-              >
-                {label}
-              </AppText>
-            </Touchable>
-          );
-        },
-      )}
+              {label}
+            </AppText>
+          </Touchable>
+        );
+      })}
     </View>
   );
 }
