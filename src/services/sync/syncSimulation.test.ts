@@ -67,7 +67,7 @@ async function runToCompletion(phone, task) {
 }
 
 /** Plays the events, and returns the version that each committed write left on its phone. */
-async function playScenario(cloud, phones, { clockSkews, events }) {
+async function runScenario(cloud, phones, { clockSkews, events }) {
   const committedVersions = [];
   let time = Date.UTC(2027, 2, 18);
   for (const [index, { kind, phoneIndex, id, callCount, fault, elapsedMs }] of events.entries()) {
@@ -93,7 +93,7 @@ async function playScenario(cloud, phones, { clockSkews, events }) {
 }
 
 /** Syncs every phone twice on a healthy cloud, and returns what each then holds. */
-async function settlePhones(cloud, phones) {
+async function syncAndReadPhones(cloud, phones) {
   cloud.setFault(null);
   for (const phone of phones) await runToCompletion(phone, phone.app.syncNow());
   const snapshots = [];
@@ -126,8 +126,8 @@ test.each(TEST_CLOUDS)(
         connections.map((connection) => createSimulatedPhone(cloud, connection)),
       );
 
-      const committedVersions = await playScenario(cloud, phones.slice(0, 3), scenario);
-      const snapshots = await settlePhones(cloud, phones);
+      const committedVersions = await runScenario(cloud, phones.slice(0, 3), scenario);
+      const snapshots = await syncAndReadPhones(cloud, phones);
 
       const [{ versions }] = snapshots;
       expect(snapshots).toEqual(Array(4).fill({ problem: null, queuedCount: 0, versions }));
