@@ -1,6 +1,7 @@
 import { RECORDS_PER_FILE } from '@/lib/archive/archiveFormat';
 
 import type { SqlReader, SqlWriter } from '../database/database';
+import { IN_JSON_LIST } from '../database/jsonList';
 import { listRecords } from '../records/readRecords';
 import type { IdentifiedRecord, RecordTable } from '../records/recordTable';
 import { deleteRecordsWhere, saveRecords } from '../records/writeRecords';
@@ -48,7 +49,7 @@ export async function replaceAllRecords(
   recordsByTable: RecordsByTable,
 ): Promise<void> {
   for (const [table, records] of recordsByTable) {
-    await deleteRecordsWhere(writer, table, 'id NOT IN (SELECT value FROM json_each(?))', [
+    await deleteRecordsWhere(writer, table, `id NOT ${IN_JSON_LIST}`, [
       JSON.stringify(records.map(({ id }) => id)),
     ]);
     await runWithoutIndexes(writer, table.name, async () => {

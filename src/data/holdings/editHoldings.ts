@@ -3,6 +3,7 @@ import type { Holding } from '@/lib/holdings/holding';
 import { pickChangedFields } from '@/lib/records/pickChangedFields';
 
 import type { SqlWriter } from '../database/database';
+import { IN_JSON_LIST } from '../database/jsonList';
 import { recordEditedSnapshots } from '../net-worth/recordHoldingSnapshots';
 import { findRecord, listRecords } from '../records/readRecords';
 import { deleteRecords, saveRecords } from '../records/writeRecords';
@@ -19,12 +20,9 @@ export async function editHoldings(
   { savedHoldings = [], deletedIds = [] }: HoldingEdit,
   today: CalendarDate,
 ): Promise<void> {
-  const previousHoldings = await listRecords(
-    writer,
-    holdingTable,
-    'WHERE id IN (SELECT value FROM json_each(?))',
-    [JSON.stringify([...savedHoldings.map(({ id }) => id), ...deletedIds])],
-  );
+  const previousHoldings = await listRecords(writer, holdingTable, `WHERE id ${IN_JSON_LIST}`, [
+    JSON.stringify([...savedHoldings.map(({ id }) => id), ...deletedIds]),
+  ]);
   await deleteRecords(writer, holdingTable, deletedIds);
   await saveRecords(writer, holdingTable, savedHoldings);
   const accountIds = [...previousHoldings, ...savedHoldings].map(({ accountId }) => accountId);

@@ -2,6 +2,7 @@ import type { Holding } from '@/lib/holdings/holding';
 import { getQuoteSymbol, type Quote } from '@/lib/holdings/quote';
 
 import type { SqlReader, SqlWriter } from '../database/database';
+import { IN_JSON_LIST } from '../database/jsonList';
 
 /** Lists the distinct symbols that need a quote, in alphabetical order. */
 export async function listQuoteSymbols(reader: SqlReader): Promise<string[]> {
@@ -26,9 +27,7 @@ export async function saveQuotes(writer: SqlWriter, quotes: readonly Quote[]): P
      WHERE excluded.asOf >= asOf`,
     [JSON.stringify(quotes)],
   );
-  await writer.executeStatement(
-    'quotes',
-    'DELETE FROM quotes WHERE symbol NOT IN (SELECT value FROM json_each(?))',
-    [JSON.stringify(await listQuoteSymbols(writer))],
-  );
+  await writer.executeStatement('quotes', `DELETE FROM quotes WHERE symbol NOT ${IN_JSON_LIST}`, [
+    JSON.stringify(await listQuoteSymbols(writer)),
+  ]);
 }

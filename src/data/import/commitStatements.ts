@@ -16,6 +16,7 @@ import {
 
 import { accountTable } from '../accounts/accountTable';
 import type { SqlReader, SqlWriter } from '../database/database';
+import { IN_JSON_LIST } from '../database/jsonList';
 import { recordRuleHits } from '../merchants/merchantRuleWrites';
 import { findRecord, listRecords } from '../records/readRecords';
 import { saveRecords } from '../records/writeRecords';
@@ -50,7 +51,7 @@ async function pairTransfers(writer: SqlWriter, rows: readonly PreviewRow[]): Pr
   const unpairedSides = await listRecords(
     writer,
     transactionTable,
-    `WHERE id IN (SELECT value FROM json_each(?)) AND ${UNPAIRED_SQL}`,
+    `WHERE id ${IN_JSON_LIST} AND ${UNPAIRED_SQL}`,
     [JSON.stringify(idPairs.flat())],
   );
   const sideById = index(unpairedSides, ({ id }) => id);

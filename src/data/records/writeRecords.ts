@@ -1,5 +1,6 @@
 // Each function passes its rows as one JSON parameter, so a batch costs one native call.
 import type { SqlValue, SqlWriter } from '../database/database';
+import { IN_JSON_LIST } from '../database/jsonList';
 import { findRecord } from './readRecords';
 import { listFieldNames, type IdentifiedRecord, type RecordTable } from './recordTable';
 
@@ -54,7 +55,7 @@ export async function saveRecords<Entity extends IdentifiedRecord>(
   );
   await writer.executeStatement(
     'tombstones',
-    'DELETE FROM tombstones WHERE tableName = ? AND recordId IN (SELECT value FROM json_each(?))',
+    `DELETE FROM tombstones WHERE tableName = ? AND recordId ${IN_JSON_LIST}`,
     [table.name, JSON.stringify(records.map(({ id }) => id))],
   );
 }
@@ -116,6 +117,6 @@ export function deleteRecords(
   table: RecordTable,
   ids: readonly string[],
 ): Promise<void> {
-  const condition = 'id IN (SELECT value FROM json_each(?))';
+  const condition = `id ${IN_JSON_LIST}`;
   return deleteRecordsWhere(writer, table, condition, [JSON.stringify(ids)]);
 }

@@ -2,13 +2,13 @@
 import { formatRecordKey, type CloudRecord, type RecordKey } from '@/lib/sync/cloudRecord';
 
 import type { SqlReader, SqlValue, SqlWriter } from '../database/database';
+import { IN_JSON_LIST } from '../database/jsonList';
 import type { RecordTable } from '../records/recordTable';
 import { reserveChangeSequences } from '../records/writeRecords';
 import { findHeldRecords } from './heldRecords';
 import {
   findLocalVersions,
   formatIdList,
-  IN_ID_LIST,
   listLocalVersions,
   PULLED_SEQUENCE,
 } from './localVersions';
@@ -121,8 +121,8 @@ export async function requeueRecords(
 ): Promise<void> {
   if (keys.length === 0) return;
   const idList = formatIdList(keys);
-  await assignNewSequences(writer, table.name, `id ${IN_ID_LIST}`, [idList]);
-  const tombstoneCondition = `tableName = ? AND recordId ${IN_ID_LIST}`;
+  await assignNewSequences(writer, table.name, `id ${IN_JSON_LIST}`, [idList]);
+  const tombstoneCondition = `tableName = ? AND recordId ${IN_JSON_LIST}`;
   await assignNewSequences(writer, 'tombstones', tombstoneCondition, [table.name, idList]);
 }
 

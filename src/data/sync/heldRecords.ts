@@ -1,6 +1,7 @@
 import { RECORD_FORMAT_VERSION, type CloudRecord, type RecordKey } from '@/lib/sync/cloudRecord';
 
 import type { SqlReader, SqlWriter } from '../database/database';
+import { IN_JSON_LIST } from '../database/jsonList';
 import type { RecordTable } from '../records/recordTable';
 
 const MATCHES_KEY_LIST = '(tableName, id) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))';
@@ -25,7 +26,7 @@ export function listKnownHeldRecords(
 ): Promise<CloudRecord[]> {
   return reader.queryRows(
     `SELECT * FROM heldRecords
-     WHERE formatVersion <= ? AND tableName IN (SELECT value FROM json_each(?))`,
+     WHERE formatVersion <= ? AND tableName ${IN_JSON_LIST}`,
     [RECORD_FORMAT_VERSION, JSON.stringify(tables.map(({ name }) => name))],
   );
 }

@@ -1,13 +1,11 @@
 import { RECORD_FORMAT_VERSION, type CloudRecord } from '@/lib/sync/cloudRecord';
 
 import type { SqlReader, SqlValue } from '../database/database';
+import { IN_JSON_LIST } from '../database/jsonList';
 import { decodeRow, formatSelectList, type RecordTable, type SqlRow } from '../records/recordTable';
 
 /** The `changeSequence` of a row or tombstone that came from the cloud, and so is never queued. */
 export const PULLED_SEQUENCE = 0;
-
-/** Completes a condition on a column; its parameter is a JSON array of ids. */
-export const IN_ID_LIST = 'IN (SELECT value FROM json_each(?))';
 
 interface LocalVersion {
   record: CloudRecord;
@@ -55,10 +53,10 @@ export function findLocalVersions(
   table: RecordTable,
   keys: readonly { id: string }[],
 ): Promise<LocalVersion[]> {
-  return listLocalVersions(reader, table, `id ${IN_ID_LIST}`, [formatIdList(keys)]);
+  return listLocalVersions(reader, table, `id ${IN_JSON_LIST}`, [formatIdList(keys)]);
 }
 
-/** Returns the parameter of `IN_ID_LIST`. */
+/** Returns the parameter of `IN_JSON_LIST`. */
 export function formatIdList(keys: readonly { id: string }[]): string {
   return JSON.stringify(keys.map(({ id }) => id));
 }

@@ -10,10 +10,11 @@ import {
 import { resolvePulledRecord, type Resolution } from '@/lib/sync/resolvePulledRecord';
 
 import type { SqlWriter } from '../database/database';
+import { IN_JSON_LIST } from '../database/jsonList';
 import { listFieldNames, type RecordTable } from '../records/recordTable';
 import { requeueRecords } from './changeQueue';
 import { deleteHeldRecords, findHeldRecords, holdRecords } from './heldRecords';
-import { findLocalVersions, formatIdList, IN_ID_LIST, PULLED_SEQUENCE } from './localVersions';
+import { findLocalVersions, formatIdList, PULLED_SEQUENCE } from './localVersions';
 
 /** Content with a missing or an extra field is unreadable too, since a row could not keep it. */
 function isRecordReadable(table: RecordTable, record: CloudRecord): boolean {
@@ -51,7 +52,7 @@ async function applyRows(
   );
   await writer.executeStatement(
     'tombstones',
-    `DELETE FROM tombstones WHERE tableName = ? AND recordId ${IN_ID_LIST}`,
+    `DELETE FROM tombstones WHERE tableName = ? AND recordId ${IN_JSON_LIST}`,
     [table.name, formatIdList(records)],
   );
 }
@@ -68,7 +69,7 @@ async function applyTombstones(
      SELECT ?, value ->> 'id', value ->> 'updatedAt', ? FROM json_each(?)`,
     [table.name, PULLED_SEQUENCE, JSON.stringify(tombstones)],
   );
-  await writer.executeStatement(table.name, `DELETE FROM ${table.name} WHERE id ${IN_ID_LIST}`, [
+  await writer.executeStatement(table.name, `DELETE FROM ${table.name} WHERE id ${IN_JSON_LIST}`, [
     formatIdList(tombstones),
   ]);
 }

@@ -2,6 +2,7 @@ import { parseSearchTerms, type SearchTerm } from '@/lib/transactions/searchTerm
 import { UNCATEGORIZED_ID, type TransactionFilter } from '@/lib/transactions/transactionFilter';
 
 import type { SqlValue } from '../database/database';
+import { IN_JSON_LIST } from '../database/jsonList';
 
 interface SqlCondition {
   sql: string;
@@ -25,7 +26,7 @@ function compareWithValue(sql: string, value: SqlValue | undefined): OptionalCon
 }
 
 function compareWithList(column: string, values: readonly string[]): SqlCondition {
-  return createCondition(`${column} IN (SELECT value FROM json_each(?))`, JSON.stringify(values));
+  return createCondition(`${column} ${IN_JSON_LIST}`, JSON.stringify(values));
 }
 
 function joinConditions(

@@ -7,6 +7,7 @@ import type { TransactionEntry } from '@/lib/transactions/transactionEntry';
 import { accountTable } from '../accounts/accountTable';
 import { categoryTable } from '../categories/categoryTable';
 import type { SqlReader } from '../database/database';
+import { IN_JSON_LIST } from '../database/jsonList';
 import { listRecords } from '../records/readRecords';
 import { buildFilterCondition, type ResolvedFilter } from './filterCondition';
 import { TRANSACTION_LINES_SQL } from './transactionLines';
@@ -40,7 +41,7 @@ export function listTransactionsByIds(
   return listRecords(
     reader,
     transactionTable,
-    'WHERE id IN (SELECT value FROM json_each(?)) ORDER BY date DESC, rowid DESC',
+    `WHERE id ${IN_JSON_LIST} ORDER BY date DESC, rowid DESC`,
     [JSON.stringify(ids)],
   );
 }
